@@ -1,0 +1,27 @@
+export function chunk<T>(items: readonly T[], size: number): T[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / size) },
+    (_unused, index) => items.slice(index * size, (index + 1) * size)
+  );
+}
+
+// Map.groupBy is missing from Node 20 and from Hermes.
+export function groupBy<T, Key>(
+  items: readonly T[],
+  getKey: (item: T) => Key
+): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+export function toggleItem<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item)
+    ? items.filter((other) => other !== item)
+    : [...items, item];
+}
