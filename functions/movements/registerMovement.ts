@@ -1,0 +1,108 @@
+import type { Movement, MovementClaim } from '../../domain/records';
+import { writeAuditEntry } from '../audit';
+import type { ServerContext } from '../context';
+import { runLedgerTransaction, type Ledger } from '../ledger/Ledger';
+import { requireRecord } from '../services/database';
+import { deriveId } from '../services/hashing';
+
+export interface Registration {
+  movement: Movement;
+  /** The claim on the movement's creator and requestId, if one exists. */
+  claim: MovementClaim | undefined;
+}
+
+function getRequestClaimId(movement: Movement): string {
+  return deriveId('request', movement.createdBy, movement.requestId);
+}
+
+/** Reads the movement again, with its claim, inside the ledger's transaction. */
+export async function readRegistration(
+  { database }: ServerContext,
+  { transaction }: Ledger,
+  movement: Movement
+): Promise<Registration> {
+  const claimId = getRequestClaimId(movement);
+  const [movementSnapshot, claimSnapshot] = await Promise.all([
+    transaction.get(database.getReference('movements', movement.id)),
+    transaction.get(database.getReference('movementClaims', claimId)),
+  ]);
+  return {
+    movement: requireRecord(movementSnapshot),
+    claim: claimSnapshot.data(),
+  };
+}
+
+export function isDuplicate({ movement, claim }: Registration): boolean {
+  return claim !== undefined && claim.movementId !== movement.id;
+}
+
+function rejectDuplicate(
+  context: ServerContext,
+  { transaction }: Ledger,
+  movement: Movement,
+  claim: MovementClaim
+): void {
+  transaction.update(context.database.getReference('movements', movement.id), {
+    status: 'rejected',
+    rejectReason: 'duplicate',
+    duplicateOfId: claim.movementId,
+    validatedAt: context.getNow(),
+  });
+}
+
+function claimRequest(
+  context: ServerContext,
+  ledger: Ledger,
+  movement: Movement
+): void {
+  const { id, type, amount } = movement;
+  const claimId = getRequestClaimId(movement);
+  ledger.transaction.create(
+    context.database.getReference('movementClaims', claimId),
+    { id: claimId, movementId: id }
+  );
+  ledger.updateAffiliation({
+    pendingCount: ledger.affiliation.pendingCount + 1,
+    latestPending: { id, type, amount },
+  });
+  writeAuditEntry(context, ledger.transaction, {
+    actor: {
+      userId: movement.createdBy,
+      userName: movement.createdByName,
+      deviceId: movement.deviceId,
+    },
+    action: 'movement.create',
+    target: movement,
+    details: { type, amount },
+    at: movement.createdAt,
+  });
+}
+
+/** Claims a new request, rejects a twin, and otherwise writes nothing. */
+export function writeRegistration(
+  context: ServerContext,
+  ledger: Ledger,
+  registration: Registration
+): void {
+  const { movement, claim } = registration;
+  if (claim === undefined) {
+    claimRequest(context, ledger, movement);
+  } else if (isDuplicate(registration) && movement.status === 'pending') {
+    rejectDuplicate(context, ledger, movement, claim);
+  }
+}
+
+/** Handles a movement's creation. It may run twice, or after the decision. */
+export function registerMovement(
+  context: ServerContext,
+  movement: Movement
+): Promise<void> {
+  return runLedgerTransaction(
+    context,
+    movement.affiliationId,
+    async (ledger) => {
+      const registration = await readRegistration(context, ledger, movement);
+      writeRegistration(context, ledger, registration);
+    }
+  );
+}

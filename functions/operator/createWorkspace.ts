@@ -1,0 +1,42 @@
+import type { Actor, Workspace } from '../../domain/records';
+import { pickScope } from '../../domain/scope';
+import { createFieldRefusal } from '../../domain/validation';
+import { writeAuditEntry } from '../audit';
+import type { ServerContext } from '../context';
+import { getWorkspaceId } from '../signIn/identifiers';
+
+/** The service operator, as use cases and audit entries see them. */
+export function buildOperatorActor(networkId: string): Actor {
+  return {
+    networkId,
+    branchId: null,
+    posId: null,
+    userId: 'operator',
+    userName: 'Guinzé',
+    role: 'networkAdmin',
+    deviceId: '',
+  };
+}
+
+export function createWorkspace(
+  context: ServerContext,
+  input: Omit<Workspace, 'id'>
+): Promise<Workspace> {
+  const id = getWorkspaceId(input.code);
+  const reference = context.database.getReference('workspaces', id);
+  return context.database.runTransaction(id, async (transaction) => {
+    if ((await transaction.get(reference)).exists) {
+      throw createFieldRefusal('code', 'alreadyUsed');
+    }
+    const workspace = { ...input, id };
+    const actor = buildOperatorActor(id);
+    transaction.create(reference, workspace);
+    writeAuditEntry(context, transaction, {
+      actor,
+      action: 'workspace.create',
+      target: { ...pickScope(actor), id },
+      details: input,
+    });
+    return workspace;
+  });
+}
