@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getTint, spacing, type Tone } from '../../App.styles';
+import { usePalette } from '../../hooks';
+import { IconDisc, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { Row, Stack } from './Layout';
+import { Touchable } from './Touchable';
+
+interface ListItemProps {
+  icon: IconName;
+  iconTone?: Tone;
+  title: string;
+  subtitle: string;
+  /** Shown opposite the title. */
+  value?: string;
+  /** Shown opposite the subtitle. */
+  badge?: ReactNode;
+  /** A problem with the record, shown last. */
+  alert?: string | null | false;
+  isSelected?: boolean;
+  onPress?(): void;
+  testID?: string;
+}
+
+export function ListItem({
+  icon,
+  iconTone,
+  title,
+  subtitle,
+  value,
+  badge,
+  alert,
+  isSelected = false,
+  onPress,
+  testID,
+}: ListItemProps): ReactElement {
+  const palette = usePalette();
+  const style = [
+    styles.item,
+    { borderColor: palette.divider },
+    isSelected && { backgroundColor: getTint(palette.accent) },
+  ];
+  const content = (
+    <Row gap="md">
+      <IconDisc name={icon} tone={iconTone} />
+      <Stack isFlexible>
+        <Row isSpread isWrapping>
+          <AppText isStrong style={styles.title}>
+            {title}
+          </AppText>
+          {value !== undefined && <AppText isStrong>{value}</AppText>}
+        </Row>
+        <Row isSpread>
+          <AppText variant="caption" tone="muted" style={styles.subtitle}>
+            {subtitle}
+          </AppText>
+          {badge}
+        </Row>
+        {alert ? (
+          <AppText variant="caption" tone="danger">
+            {alert}
+          </AppText>
+        ) : null}
+      </Stack>
+    </Row>
+  );
+  return onPress === undefined ? (
+    <View testID={testID} style={style}>
+      {content}
+    </View>
+  ) : (
+    <Touchable testID={testID} onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <AppText
+      role="heading"
+      variant="label"
+      tone="muted"
+      isStrong
+      style={styles.section}
+    >
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    paddingVertical: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  title: { flexShrink: 1 },
+  subtitle: { flex: 1, paddingVertical: 2 },
+  section: { marginTop: spacing.md },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsSplitView, usePalette } from '../../hooks';
+import { EmptyState } from './States';
+
+interface SplitViewProps {
+  /** Shown beside the list on a tablet. */
+  detail: ReactNode;
+  children: ReactNode;
+}
+
+export function SplitView({ detail, children }: SplitViewProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isSplitView = useIsSplitView();
+  return (
+    <View style={styles.split}>
+      <View style={[styles.list, isSplitView && styles.narrowList]}>
+        {children}
+      </View>
+      {isSplitView && (
+        <View style={[styles.detail, { borderColor: palette.divider }]}>
+          {detail || (
+            <EmptyState icon="gesture-tap" title={t('common.selectItem')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
+  narrowList: { maxWidth: 440 },
+  detail: {
+    flex: 1,
+    justifyContent: 'center',
+    borderLeftWidth: StyleSheet.hairlineWidth,
+  },
+});

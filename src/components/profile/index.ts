@@ -1,0 +1,2 @@
+export { ProfileContent, ProfileScreen } from './ProfileScreen';
+export { WorkingHoursCard } from './WorkingHoursCard';

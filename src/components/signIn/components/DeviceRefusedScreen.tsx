@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { QR_COLORS, spacing } from '../../../App.styles';
+import { Card, CopyableRow } from '../../common';
+import { useSubmission } from '../hooks/useSubmission';
+import { SignInLayout, type StepNavigationProps } from './SignInLayout';
+
+interface DeviceRefusedScreenProps extends StepNavigationProps {
+  deviceId: string;
+  onRetry(): Promise<void>;
+}
+
+export function DeviceRefusedScreen({
+  deviceId,
+  onRetry,
+  ...navigationProps
+}: DeviceRefusedScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SignInLayout
+      {...navigationProps}
+      stepNumber={3}
+      title={t('refusals.deviceNotAuthorised')}
+      description={t('signIn.deviceDescription')}
+      submitLabel={t('signIn.deviceRetry')}
+      form={useSubmission(onRetry)}
+    >
+      <Card isLarge>
+        <CopyableRow label={t('signIn.deviceId')} value={deviceId} />
+        <View aria-hidden style={styles.qrCode}>
+          <QRCode
+            value={deviceId}
+            size={160}
+            quietZone={spacing.md}
+            color={QR_COLORS.foreground}
+            backgroundColor={QR_COLORS.background}
+          />
+        </View>
+      </Card>
+    </SignInLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  qrCode: { alignItems: 'center' },
+});

@@ -1,0 +1,5 @@
+export {
+  NewPasswordFields,
+  newPasswordFormSchema,
+} from './components/NewPasswordFields';
+export { SignInFlow } from './components/SignInFlow';

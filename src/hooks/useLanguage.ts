@@ -1,0 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { resolveLanguage, type Language } from '../../domain/language';
+
+export function useLanguage(): Language {
+  return resolveLanguage(useTranslation().i18n.language);
+}

@@ -1,0 +1,24 @@
+import { LEDGER_LABELS } from '../../../domain/labels';
+import { administrationTexts } from './administration';
+import { auditTexts } from './audit';
+import { balancesTexts } from './balances';
+import { commonTexts } from './common';
+import { errorTexts } from './error';
+import { movementsTexts } from './movements';
+import { signInTexts } from './signIn';
+
+export const en = {
+  ...LEDGER_LABELS.en,
+  ...balancesTexts,
+  ...commonTexts,
+  ...movementsTexts,
+  ...signInTexts,
+  auditActions: {
+    ...administrationTexts.auditActions,
+    ...auditTexts.auditActions,
+  },
+  refusals: { ...administrationTexts.refusals, ...errorTexts.refusals },
+  validation: { ...administrationTexts.validation, ...errorTexts.validation },
+};
+
+export type Texts = typeof en;

@@ -1,0 +1,23 @@
+import { LEDGER_LABELS } from '../../../domain/labels';
+import type { Texts } from '../en';
+import { administrationTexts } from './administration';
+import { auditTexts } from './audit';
+import { balancesTexts } from './balances';
+import { commonTexts } from './common';
+import { errorTexts } from './error';
+import { movementsTexts } from './movements';
+import { signInTexts } from './signIn';
+
+export const fr: Texts = {
+  ...LEDGER_LABELS.fr,
+  ...balancesTexts,
+  ...commonTexts,
+  ...movementsTexts,
+  ...signInTexts,
+  auditActions: {
+    ...administrationTexts.auditActions,
+    ...auditTexts.auditActions,
+  },
+  refusals: { ...administrationTexts.refusals, ...errorTexts.refusals },
+  validation: { ...administrationTexts.validation, ...errorTexts.validation },
+};

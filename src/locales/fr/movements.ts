@@ -1,0 +1,111 @@
+export const movementsTexts = {
+  movements: {
+    title: 'Mouvements',
+    detail: 'Mouvement',
+    new: 'Nouveau mouvement',
+    filters: {
+      pending: 'En attente',
+      validated: 'Validés',
+      rejected: 'Rejetés',
+      flagged: 'Signalés',
+    },
+    empty: {
+      pending: 'Aucun mouvement en attente',
+      validated: 'Aucun mouvement validé pour l’instant',
+      rejected: 'Aucun mouvement rejeté',
+      flagged: 'Aucun mouvement signalé',
+    },
+    shortTypes: {
+      topUp: 'Recharge',
+      cashHandover: 'Versement',
+      collection: 'Collecte',
+    },
+    more: 'Autre',
+    otherTypes: 'Autres mouvements',
+    typeHints: {
+      uvReturn: 'L’agent rend des UV non utilisées.',
+      cashAdvance: 'Le réseau prête des espèces à l’agent.',
+      savingsPayout: 'L’agent reçoit une part de son épargne.',
+      periodCommission: 'La commission de l’opérateur pour une SIM et un mois.',
+      adjustment: 'Corrige un solde d’ouverture ou passe une perte.',
+    },
+    increase: 'Hausse',
+    decrease: 'Baisse',
+    collectedFrom: 'Collecté auprès de',
+    chooseAgentFirst: 'Choisissez d’abord l’agent.',
+    simOption: '{{sim}} · stock {{amount}}',
+    note: 'Note',
+    optionalNote: 'Note (facultative)',
+    optionalReference: 'Référence de l’opérateur (facultative)',
+    effects: {
+      cashDebt:
+        'Après validation, la dette espèces passe de {{before}} à {{after}}.',
+      savings: 'Après validation, l’épargne passe de {{before}} à {{after}}.',
+      uvStock: 'Après validation, le stock UV passe de {{before}} à {{after}}.',
+    },
+    warnings: {
+      overCreditLimit:
+        'Ce mouvement dépasse le plafond de crédit de {{amount}}.',
+      paymentAboveDebt: 'Ce paiement dépasse la dette de {{amount}}.',
+      aboveSavings:
+        'Ce montant dépasse l’épargne de {{amount}} : il ne pourra pas être validé.',
+      possibleDuplicate:
+        '{{name}} a saisi le même montant ce jour-là à {{time}}. Vérifiez que ce n’est pas un doublon.',
+    },
+    saved: 'Enregistré : {{type}} de {{amount}}, en attente de validation.',
+    unconfirmed:
+      'Le serveur n’a pas répondu : nous ne savons pas encore si ce mouvement est enregistré. Nous vérifierons dès qu’il répondra.',
+    notSaved:
+      'Ce mouvement n’a pas été enregistré. Touchez Enregistrer pour le renvoyer.',
+    draftQuestion: 'Vous avez un mouvement inachevé',
+    resumeDraft: 'Le terminer',
+    discardDraft: 'L’abandonner et recommencer',
+    debtAfter: 'Dette espèces après : {{amount}}',
+    debtAfterLabel: 'Dette espèces après',
+    recordedByYou: 'Vous l’avez saisi. Une autre personne le valide.',
+    awaitsValidation: 'En attente de validation par un responsable.',
+    actions: {
+      validate: 'Valider',
+      reject: 'Rejeter',
+      withdraw: 'Retirer',
+      flag: 'Signaler',
+      clearFlag: 'Lever le signalement',
+      reverse: 'Faire annuler',
+    },
+    dialogTitles: {
+      validate: 'Valider ce mouvement ?',
+      reject: 'Rejeter ce mouvement ?',
+      withdraw: 'Retirer ce mouvement ?',
+      flag: 'Signaler ce mouvement ?',
+    },
+    done: {
+      validate: 'Mouvement validé',
+      reject: 'Mouvement rejeté',
+      withdraw: 'Mouvement retiré',
+      flag: 'Mouvement signalé',
+    },
+    validateSeveral: 'En valider plusieurs',
+    validateCount_one: 'Valider {{count}} mouvement',
+    validateCount_other: 'Valider {{count}} mouvements',
+    rejectedBy: 'Rejeté par {{name}}',
+    withdrawnBy: 'Retiré par {{name}}',
+    flaggedBy: 'Signalé par {{name}}',
+    reversed: 'Annulé',
+    notInOperatorFile: 'Absent du fichier de l’opérateur',
+    reverseTitle: 'Annuler un mouvement',
+    reverseHint:
+      'Le mouvement est annulé en entier dès qu’une autre personne valide cette demande. Saisissez ensuite le bon montant.',
+    links: {
+      duplicateOf: 'Envoyé deux fois. Seul l’autre exemplaire compte.',
+      reverses: 'Ce mouvement en annule un autre.',
+      reversedBy: 'Ce mouvement a été annulé.',
+    },
+    openLinked: 'Ouvrir le mouvement lié',
+    receipt: {
+      share: 'Partager le reçu',
+      title: '{{network}} · Reçu {{number}}',
+      recorded: 'Saisi par {{name}} le {{time}}',
+      validated: 'Validé par {{name}} le {{time}}',
+    },
+  },
+};

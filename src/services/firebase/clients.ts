@@ -1,0 +1,34 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import * as firestore from 'firebase/firestore';
+import * as firestoreLite from 'firebase/firestore/lite';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+export interface FirebaseSettings {
+  apiKey: string;
+  projectId: string;
+  region: string;
+}
+
+export interface FirebaseClients {
+  auth: Auth;
+  functions: Functions;
+  /** For reads and writes: it fails at once when offline and queues nothing. */
+  liteDatabase: firestoreLite.Firestore;
+  /** For listeners alone. */
+  liveDatabase: firestore.Firestore;
+}
+
+export function createFirebaseClients(
+  { apiKey, projectId, region }: FirebaseSettings,
+  persistence: Persistence,
+  appName?: string
+): FirebaseClients {
+  const app = initializeApp({ apiKey, projectId }, appName);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    functions: getFunctions(app, region),
+    liteDatabase: firestoreLite.getFirestore(app),
+    liveDatabase: firestore.getFirestore(app),
+  };
+}

@@ -1,0 +1,8 @@
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
+
+// Exported by the package's React Native build but missing from its types.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(
+    storage: ReactNativeAsyncStorage
+  ): Persistence;
+}
