@@ -1,0 +1,143 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Payload } from '../../domain/api';
+import { administrationSchemas } from '../../domain/api/administration';
+import type { Affiliation, Session, Workspace } from '../../domain/records';
+import { parseInput } from '../../domain/validation';
+import { authoriseDevice } from '../../functions/administration/authoriseDevice';
+import { createBranch } from '../../functions/administration/createBranch';
+import { createMember } from '../../functions/administration/createMember';
+import { createPointOfSale } from '../../functions/administration/createPointOfSale';
+import { openAffiliation } from '../../functions/administration/openAffiliation';
+import {
+  buildOperatorActor,
+  createWorkspace,
+} from '../../functions/operator/createWorkspace';
+import { requireRecord } from '../../functions/services/database';
+import { requireLiveSession } from '../../functions/signIn/sessions';
+import { verifyCredentials } from '../../functions/signIn/verifyCredentials';
+import { verifySecondFactor } from '../../functions/signIn/verifySecondFactor';
+import { formatDeviceId } from '../../src/services/deviceIdentity';
+import type { EmulatorContext } from '../stack/emulatorContext';
+import { getStandInSecret, type TestLogin } from '../stack/types';
+
+/** A signed-in member: use it as a use case's actor, or to sign in again. */
+export interface Member extends Session, TestLogin {
+  address: string;
+  customToken: string;
+}
+
+type MemberOptions = Partial<Omit<Payload<'createMember'>, 'contact'>> &
+  Pick<Payload<'createMember'>, 'role' | 'displayName'> & { address?: string };
+
+type AffiliationOptions = Partial<Payload<'openAffiliation'>>;
+
+/** Sets a network up through the real use cases, for the sample data and the tests. */
+export class NetworkBuilder {
+  readonly context: EmulatorContext;
+  readonly workspace: Workspace;
+
+  private constructor(context: EmulatorContext, workspace: Workspace) {
+    this.context = context;
+    this.workspace = workspace;
+  }
+
+  static async create(
+    context: EmulatorContext,
+    workspace: Omit<Workspace, 'id'>
+  ): Promise<NetworkBuilder> {
+    return new NetworkBuilder(
+      context,
+      await createWorkspace(context, workspace)
+    );
+  }
+
+  async addBranch(name: string): Promise<string> {
+    const input = { requestId: randomUUID(), name };
+    return (await createBranch(this.context, this.operator, input)).branchId;
+  }
+
+  async addPointOfSale(branchId: string, name: string): Promise<string> {
+    const input = { requestId: randomUUID(), branchId, name };
+    return (await createPointOfSale(this.context, this.operator, input)).posId;
+  }
+
+  addDevice(userId: string, deviceId: string, label: string): Promise<void> {
+    return authoriseDevice(this.context, this.operator, {
+      userId,
+      deviceId,
+      label,
+    });
+  }
+
+  /** Creates a member and signs them in, which replaces the temporary password. */
+  async addMember({
+    login = randomUUID(),
+    password = randomUUID(),
+    address = `${randomUUID()}@guinze.test`,
+    ...options
+  }: MemberOptions): Promise<Member> {
+    const { context, workspace } = this;
+    const input = parseInput(administrationSchemas.createMember, {
+      requestId: randomUUID(),
+      login,
+      password: randomUUID(),
+      contact: { channel: address.includes('@') ? 'email' : 'sms', address },
+      workingHours: [],
+      ...options,
+    });
+    const { userId } = await createMember(context, this.operator, input);
+    const deviceId = formatDeviceId(randomBytes(6).toString('hex'));
+    const device = { deviceId, deviceSecret: getStandInSecret(deviceId) };
+    await this.addDevice(userId, deviceId, 'Tecno Spark');
+
+    const { challengeId } = await verifyCredentials(context, {
+      ...input,
+      workspaceId: workspace.id,
+      language: 'fr',
+    });
+    const { sessionId, token } = await verifySecondFactor(context, {
+      ...device,
+      challengeId,
+      code: context.sentCodes.get(address) ?? '',
+      deviceLabel: '',
+      newPassword: password,
+    });
+    return {
+      ...(await requireLiveSession(context, sessionId)),
+      ...device,
+      workspace: workspace.code,
+      name: input.displayName,
+      login,
+      password,
+      address,
+      customToken: token,
+    };
+  }
+
+  async addAffiliation(
+    agent: { userId: string },
+    options: AffiliationOptions
+  ): Promise<Affiliation> {
+    const input = parseInput(administrationSchemas.openAffiliation, {
+      requestId: randomUUID(),
+      userId: agent.userId,
+      ...options,
+    });
+    const { affiliationId } = await openAffiliation(
+      this.context,
+      this.operator,
+      input
+    );
+    return this.getAffiliation(affiliationId);
+  }
+
+  async getAffiliation(id: string): Promise<Affiliation> {
+    return requireRecord(
+      await this.context.database.getReference('affiliations', id).get()
+    );
+  }
+
+  private get operator() {
+    return buildOperatorActor(this.workspace.id);
+  }
+}

@@ -1,0 +1,42 @@
+import type { Role } from '../../domain/scope';
+
+export const REGION = 'europe-west1';
+
+export interface StackAddresses {
+  projectId: string;
+  functionsUrl: string;
+  firestoreHost: string;
+  authHost: string;
+}
+
+export interface StackDescription extends StackAddresses {
+  hubHost: string;
+  inboxUrl: string;
+  passwordSecret: string;
+  signingSecret: string;
+}
+
+export interface TestLogin {
+  workspace: string;
+  login: string;
+  password: string;
+  name: string;
+  role: Role;
+  deviceId: string;
+  deviceSecret: string;
+}
+
+export interface InboxMessage {
+  to: string;
+  text: string;
+  at: string;
+}
+
+/** A stand-in device's secret follows from its ID, so scripts and browsers can share one. */
+export function getStandInSecret(deviceId: string): string {
+  return `stand-in-secret-${deviceId}`;
+}
+
+export function getIdentityToolkitUrl({ authHost }: StackAddresses): string {
+  return `http://${authHost}/identitytoolkit.googleapis.com`;
+}

@@ -1,0 +1,80 @@
+import path from 'node:path';
+import getPort from 'get-port';
+import * as vite from 'vite';
+import { createBrowserConfig } from '../../scripts/lib/browserBuild';
+import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
+import type { RegisterCleanup } from './cleanup';
+import { getStackDirectory, HOST } from './startStack';
+import type { StackAddresses, StackDescription, TestLogin } from './types';
+
+const WEB_ROOT = path.join(ROOT_DIRECTORY, 'dev/browser');
+const PAGES = ['index.html', 'app/index.html'];
+
+function pickAddresses(stack: StackDescription): StackAddresses {
+  const { projectId, functionsUrl, firestoreHost, authHost } = stack;
+  return { projectId, functionsUrl, firestoreHost, authHost };
+}
+
+function createWebConfig(
+  stack: StackDescription,
+  isDevelopment: boolean
+): vite.InlineConfig {
+  return vite.mergeConfig(createBrowserConfig(WEB_ROOT, isDevelopment), {
+    appType: 'mpa',
+    define: { __STACK_ADDRESSES__: JSON.stringify(pickAddresses(stack)) },
+    server: {
+      host: HOST,
+      strictPort: true,
+      proxy: { '/dev/inbox.json': stack.inboxUrl },
+    },
+    build: {
+      outDir: path.join(getStackDirectory(stack), 'web'),
+      rolldownOptions: {
+        input: PAGES.map((page) => path.join(WEB_ROOT, page)),
+      },
+    },
+  });
+}
+
+/** Serves the pages from source, with hot reloading. */
+export async function startDevelopmentServer(
+  stack: StackDescription,
+  logins: TestLogin[],
+  port: number,
+  registerCleanup: RegisterCleanup
+): Promise<void> {
+  const stackEndpoint: vite.Plugin = {
+    name: 'stack-endpoint',
+    configureServer({ middlewares }) {
+      middlewares.use('/dev/stack.json', (_request, response) => {
+        response.setHeader('Content-Type', 'application/json');
+        response.end(JSON.stringify({ ...pickAddresses(stack), logins }));
+      });
+    },
+  };
+  const server = await vite.createServer(
+    vite.mergeConfig(createWebConfig(stack, true), {
+      plugins: [stackEndpoint],
+      server: { port },
+    })
+  );
+  registerCleanup(() => server.close());
+  await server.listen();
+}
+
+/** Serves a production build of the pages on a free port, and returns its URL. */
+export async function startPreviewServer(
+  stack: StackDescription,
+  registerCleanup: RegisterCleanup,
+  { isWatching = false } = {}
+): Promise<string> {
+  const port = await getPort({ host: HOST });
+  const config = vite.mergeConfig(createWebConfig(stack, false), {
+    preview: { port },
+    build: { watch: isWatching ? {} : null },
+  });
+  await vite.build(config);
+  const server = await vite.preview(config);
+  registerCleanup(() => server.close());
+  return `http://${HOST}:${port}`;
+}

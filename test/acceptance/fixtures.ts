@@ -1,0 +1,42 @@
+import { test as base, expect } from '@playwright/test';
+import { createEmulatorContext } from '../../dev/stack/emulatorContext';
+import { signIn } from '../support/browser';
+import { createTestNetwork } from '../support/network';
+import { getTestStack } from '../support/testStack';
+
+export * from '../support/browser';
+export { expect };
+
+export const test = base.extend({
+  serverContext: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+    ({}, provide) => provide(createEmulatorContext(getTestStack())),
+    { scope: 'worker' },
+  ],
+
+  network: async ({ serverContext }, provide) =>
+    provide(await createTestNetwork(serverContext)),
+
+  /** Fails the test on any uncaught error in any of its pages. */
+  context: async ({ context }, provide) => {
+    const errors = [];
+    context.on('weberror', (webError) => errors.push(webError.error().message));
+    await provide(context);
+    expect(errors).toEqual([]);
+  },
+
+  openApp: ({ context }, provide) =>
+    provide(async (member) => {
+      const page = await context.newPage();
+      await signIn(page, member);
+      return page;
+    }),
+
+  openConsole: ({ context }, provide) =>
+    provide(async (member) => {
+      const page = await context.newPage();
+      await page.setViewportSize({ width: 1360, height: 860 });
+      await signIn(page, member, '/console/');
+      return page;
+    }),
+});

@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+import { getTestStack } from './testStack';
+
+export async function readLatestCode({ address }) {
+  const messages = await (await fetch(getTestStack().inboxUrl)).json();
+  return messages.find(({ to }) => to.endsWith(address)).text.match(/\d{6}/)[0];
+}
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Screens under the current one stay mounted, so this skips hidden matches. */
+export function getText(scope, text) {
+  return scope.getByText(text).filter({ visible: true });
+}
+
+export function getByTestId(scope, testId) {
+  return scope.getByTestId(testId).filter({ visible: true });
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+export function getDialog(page) {
+  return page.getByRole('dialog').last();
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Opens the field or chip whose text starts with `label`, and picks an option. */
+export async function chooseOption(page, label, option) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .last()
+    .click();
+  await page.getByRole('radio', { name: option }).click();
+}
+
+export async function submitWorkspace(page, { workspace }) {
+  await page.getByRole('textbox').fill(workspace);
+  await page.keyboard.press('Enter');
+}
+
+export async function submitCredentials(page, { login, password }) {
+  await page.locator('[autocomplete=username]').fill(login);
+  await page.locator('[autocomplete=current-password]').fill(password);
+  await page.keyboard.press('Enter');
+}
+
+export async function submitCode(page, member) {
+  const codeInput = page.locator('[autocomplete=one-time-code]');
+  await codeInput.waitFor();
+  await codeInput.fill(await readLatestCode(member));
+  await page.getByRole('button').last().click();
+}
+
+/** Goes through the three steps, in any language. */
+export async function submitSignIn(page, member, path = '/app/') {
+  await page.goto(`${path}?device=${member.deviceId}`);
+  await submitWorkspace(page, member);
+  await submitCredentials(page, member);
+  await submitCode(page, member);
+}
+
+export async function signIn(page, member, path = '/app/') {
+  await submitSignIn(page, member, path);
+  await expect(page.locator('[autocomplete=one-time-code]')).toHaveCount(0);
+}

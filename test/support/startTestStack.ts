@@ -1,0 +1,11 @@
+import { startStack } from '../../dev/stack/startStack';
+import { startPreviewServer } from '../../dev/stack/webServer';
+
+/** Starts a stack on free ports, and describes it to this process and its children. */
+export async function startTestStack(registerCleanup, options = {}) {
+  const stack = await startStack(registerCleanup);
+  const webUrl = await startPreviewServer(stack, registerCleanup, options);
+  const testStack = { ...stack, webUrl };
+  process.env.GUINZE_TEST_STACK = JSON.stringify(testStack);
+  return testStack;
+}
