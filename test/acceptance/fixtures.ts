@@ -9,7 +9,6 @@ export { expect };
 
 export const test = base.extend({
   serverContext: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     ({}, provide) => provide(createEmulatorContext(getTestStack())),
     { scope: 'worker' },
   ],
