@@ -1,0 +1,2 @@
+export { createPhoneBackend, keychainPersistence } from './backend';
+export { createPhoneServices } from './phoneServices';
