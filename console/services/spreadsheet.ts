@@ -1,0 +1,241 @@
+import {
+  read,
+  SSF,
+  utils,
+  write,
+  type CellObject,
+  type ParsingOptions,
+  type WorkBook,
+} from '@e965/xlsx';
+import { DAY_MS, SECOND_MS } from '../../domain/calendar';
+import {
+  MAX_IMPORT_FILE_BYTES,
+  MAX_IMPORT_FILE_ROW_COUNT,
+} from '../../domain/limits';
+import {
+  checkRowCount,
+  isEmptyCell,
+  TableError,
+  type Cell,
+  type DateCell,
+  type Sheet,
+  type SheetRow,
+} from '../../domain/tables';
+
+export interface OutputSheet {
+  /** At most 31 characters, none of `: \ / ? * [ ]`. */
+  name: string;
+  rows: readonly (readonly (string | number | null)[])[];
+}
+
+const XLSX_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+/** Titles, headers and totals. The table's reader applies the exact limit. */
+const MAX_LAYOUT_ROW_COUNT = 150_000;
+const NON_EMPTY_LINE = /[^\s,;|"].*/g;
+const UNCLOSED_QUOTE = /^"[^"]*[\r\n]/;
+/** The serial number of 1 January 1970 in each of Excel's date systems. */
+const UNIX_EPOCH_SERIALS = { from1900: 25_569, from1904: 24_107 };
+const MAX_DATE_SERIAL = 2_900_000;
+const MIN_COLUMN_WIDTH = 10;
+const MAX_COLUMN_WIDTH = 50;
+
+const PARSING_OPTIONS: ParsingOptions = {
+  dense: true,
+  // CSV fields stay text: SheetJS would drop zeros and read dates month first.
+  raw: true,
+  cellNF: true,
+  cellText: false,
+  cellHTML: false,
+  cellFormula: false,
+};
+
+// Computed in UTC, so that the process's time zone has no effect.
+function toDateCell(serial: number, format: string, epoch: number): DateCell {
+  const seconds = Math.round(((serial - epoch) * DAY_MS) / SECOND_MS);
+  const isoText = new Date(seconds * SECOND_MS).toISOString();
+  const hasTime =
+    !Number.isInteger(serial) || serial === 0 || /h/i.test(format);
+  return {
+    day: serial < 1 ? null : isoText.slice(0, 10),
+    time: hasTime ? isoText.slice(11, 19) : null,
+  };
+}
+
+function toNumericCell(value: number, format: string, epoch: number): Cell {
+  if (SSF.is_date(format) && value >= 0 && value <= MAX_DATE_SERIAL) {
+    return toDateCell(value, format, epoch);
+  }
+  // A format such as 000000 holds an identifier's leading zeros.
+  if (/^00+$/.test(format) && /^\d{1,15}$/.test(String(value))) {
+    return String(value).padStart(format.length, '0');
+  }
+  if (format.endsWith('%')) {
+    return `${Number((value * 100).toPrecision(15))}%`;
+  }
+  return value;
+}
+
+function toCell(source: CellObject | undefined, epoch: number): Cell {
+  if (source?.t === 'e') {
+    return utils.format_cell(source) || '#N/A';
+  }
+  if (typeof source?.v === 'number') {
+    return toNumericCell(source.v, String(source.z ?? ''), epoch);
+  }
+  return String(source?.v ?? '');
+}
+
+function listRows(workbook: WorkBook, sheetName: string): SheetRow[] {
+  const worksheet = workbook.Sheets[sheetName];
+  // SheetJS omits a sheet that it fails to parse.
+  if (worksheet === undefined) {
+    throw new TableError('unreadableFile', { sheetName });
+  }
+  const epoch = workbook.Workbook?.WBProps?.date1904
+    ? UNIX_EPOCH_SERIALS.from1904
+    : UNIX_EPOCH_SERIALS.from1900;
+  const sparseRows: (CellObject | undefined)[][] = worksheet['!data'] ?? [];
+  return sparseRows.flatMap((sources, index) => {
+    const cells = [...sources].map((source) => toCell(source, epoch));
+    return cells.every(isEmptyCell) ? [] : [{ rowNumber: index + 1, cells }];
+  });
+}
+
+function listSheets(workbook: WorkBook): Sheet[] {
+  if (workbook.SheetNames.length === 0) {
+    throw new TableError('unreadableFile');
+  }
+  const sheets = workbook.SheetNames.map((name) => ({
+    name,
+    rows: listRows(workbook, name),
+  }));
+  const rowCount = sheets.reduce((count, { rows }) => count + rows.length, 0);
+  checkRowCount(rowCount - MAX_LAYOUT_ROW_COUNT);
+  return sheets;
+}
+
+function parseWorkbook(
+  content: Uint8Array | string,
+  options: ParsingOptions
+): WorkBook {
+  try {
+    return read(content, { ...PARSING_OPTIONS, ...options });
+  } catch {
+    throw new TableError('unreadableFile');
+  }
+}
+
+function readBinaryFile(bytes: Uint8Array): Sheet[] {
+  const sheetRows = MAX_IMPORT_FILE_ROW_COUNT + MAX_LAYOUT_ROW_COUNT + 1;
+  const workbook = parseWorkbook(bytes, { type: 'array', sheetRows });
+  const sheets = listSheets(workbook);
+  // A range that extends past sheetRows is usually empty, but may hold data.
+  const hasUnreadRange = Object.values(workbook.Sheets).some(
+    (worksheet) => '!fullref' in worksheet
+  );
+  return hasUnreadRange
+    ? listSheets(parseWorkbook(bytes, { type: 'array' }))
+    : sheets;
+}
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new TableError('unsupportedEncoding');
+  }
+}
+
+function checkLineCount(text: string): void {
+  const lines = text.matchAll(NON_EMPTY_LINE);
+  for (let lineCount = 1; !lines.next().done; lineCount += 1) {
+    checkRowCount(lineCount - MAX_LAYOUT_ROW_COUNT);
+  }
+}
+
+function readCsvText(text: string): Sheet[] {
+  checkLineCount(text);
+  const paddedText = text
+    // SheetJS takes these first letters for the DIF and SYLK formats.
+    .replace(/^(?=TABL|ID)/, ' ')
+    // It drops a final empty field, which shows that the last line is whole.
+    .replace(/([,;\t|])("")?$/, '$1 ');
+  const workbook = parseWorkbook(paddedText, { type: 'string' });
+  const rows = listSheets(workbook).flatMap((sheet) => sheet.rows);
+  const mergedRow = rows.find(({ cells }) =>
+    cells.some((cell) => cell !== '' && UNCLOSED_QUOTE.test(String(cell)))
+  );
+  if (mergedRow !== undefined) {
+    throw new TableError('unclosedQuote', mergedRow);
+  }
+  const lastRow = rows.at(-1);
+  const trailingSpace = text.slice(text.trimEnd().length);
+  if (lastRow !== undefined && !/[\r\n]/.test(trailingSpace)) {
+    lastRow.isUnterminated = true;
+  }
+  return [{ name: null, rows }];
+}
+
+/** Lets a caller refuse a file by its size, before loading its bytes. */
+export function checkFileSize(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_FILE_BYTES) {
+    const expected = String(MAX_IMPORT_FILE_BYTES);
+    throw new TableError('fileTooLarge', { expected });
+  }
+}
+
+/** Reads xls, xlsx or CSV, by content. Throws `TableError` on a refusal. */
+export function readSpreadsheet(bytes: Uint8Array): Sheet[] {
+  checkFileSize(bytes.length);
+  const isBinary = [XLSX_SIGNATURE, XLS_SIGNATURE].some((signature) =>
+    signature.every((byte, index) => bytes[index] === byte)
+  );
+  const sheets = isBinary
+    ? readBinaryFile(bytes)
+    : readCsvText(decodeText(bytes));
+  if (sheets.every(({ rows }) => rows.length === 0)) {
+    throw new TableError('emptyFile');
+  }
+  return sheets;
+}
+
+function toCellObject(value: string | number | null): CellObject | null {
+  if (typeof value === 'number') {
+    // The General format shows 12 digits or more in scientific notation.
+    return { t: 'n', v: value, z: Number.isInteger(value) ? '0' : 'General' };
+  }
+  // The Text format keeps `=1+1` and `007` as they are after an edit too.
+  return value ? { t: 's', v: value, z: '@' } : null;
+}
+
+function measureColumnWidths(rows: OutputSheet['rows']): number[] {
+  const widths: number[] = [];
+  for (const row of rows) {
+    row.forEach((value, index) => {
+      const width = Math.min(String(value ?? '').length + 2, MAX_COLUMN_WIDTH);
+      widths[index] = Math.max(widths[index] ?? MIN_COLUMN_WIDTH, width);
+    });
+  }
+  return widths;
+}
+
+/** Writes xlsx. Numbers stay numbers and text stays text, never a formula. */
+export function writeSpreadsheet(
+  sheets: readonly OutputSheet[]
+): Uint8Array<ArrayBuffer> {
+  const workbook = utils.book_new();
+  for (const { name, rows } of sheets) {
+    const cells = rows.map((row) => row.map(toCellObject));
+    const worksheet = utils.aoa_to_sheet(cells, { dense: true });
+    worksheet['!cols'] = measureColumnWidths(rows).map((wch) => ({ wch }));
+    utils.book_append_sheet(workbook, worksheet, name);
+  }
+  const content: ArrayBuffer = write(workbook, {
+    type: 'array',
+    bookType: 'xlsx',
+    bookSST: true,
+    compression: true,
+  });
+  return new Uint8Array(content);
+}

@@ -1,0 +1,7 @@
+export * from './amountFields';
+export * from './dateFields';
+export * from './HeaderMatcher';
+export * from './sheet';
+export * from './table';
+export * from './TableError';
+export * from './textFields';
