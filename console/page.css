@@ -12,3 +12,10 @@ html {
 #root {
   display: flex;
 }
+
+.missing-settings {
+  margin: auto;
+  font:
+    16px/1.5 system-ui,
+    sans-serif;
+}

@@ -32,7 +32,8 @@ async function buildConsole(): Promise<void> {
       {
         base: './',
         envDir: ROOT_DIRECTORY,
-        envPrefix: 'GUINZE_',
+        // The phone's settings share the file, and must stay out of the page.
+        envPrefix: 'GUINZE_FIREBASE_',
         build: { outDir: path.join(BUILD_DIRECTORY, 'console') },
       }
     )

@@ -8,7 +8,7 @@ import { getStackDirectory, HOST } from './startStack';
 import type { StackAddresses, StackDescription, TestLogin } from './types';
 
 const WEB_ROOT = path.join(ROOT_DIRECTORY, 'dev/browser');
-const PAGES = ['index.html', 'app/index.html'];
+const PAGES = ['index.html', 'app/index.html', 'console/index.html'];
 
 function pickAddresses(stack: StackDescription): StackAddresses {
   const { projectId, functionsUrl, firestoreHost, authHost } = stack;

@@ -1,8 +1,8 @@
 import 'i18next';
-import type { Texts } from '../locales/en';
+import type { Namespaces } from '../locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Texts };
+    resources: Namespaces;
   }
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getTint, radius, spacing } from '../../../src/App.styles';
+import {
+  AppIcon,
+  AppText,
+  Row,
+  Touchable,
+  type IconName,
+} from '../../../src/components/common';
+import { usePalette } from '../../../src/hooks';
+import { usePageLink } from '../../hooks';
+import type { PageName } from '../../types/navigation';
+
+interface SidebarItemProps {
+  page: PageName;
+  icon: IconName;
+  label: string;
+  isSelected: boolean;
+}
+
+export function SidebarItem({
+  page,
+  icon,
+  label,
+  isSelected,
+}: SidebarItemProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Touchable
+      {...usePageLink(page)}
+      aria-current={isSelected ? 'page' : undefined}
+      style={[
+        styles.item,
+        isSelected && { backgroundColor: getTint(palette.accent) },
+      ]}
+    >
+      <Row gap="md">
+        <AppIcon name={icon} tone={isSelected ? 'accent' : 'muted'} />
+        <AppText
+          variant="label"
+          tone={isSelected ? 'accent' : 'text'}
+          isStrong
+          numberOfLines={1}
+        >
+          {label}
+        </AppText>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.md, borderRadius: radius.control },
+});

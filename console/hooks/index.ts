@@ -1,0 +1,2 @@
+export * from './useConsoleText';
+export * from './usePageLink';

@@ -1,0 +1,4 @@
+export const profile = {
+  title: 'Profile',
+  description: 'Your account, and the preferences of this browser tab.',
+};

@@ -1,0 +1,4 @@
+export const profile = {
+  title: 'Profil',
+  description: 'Votre compte et les préférences de cet onglet.',
+};

@@ -1,0 +1,10 @@
+import type { ConsoleTexts } from '../locales/en';
+
+export type PageName = Exclude<keyof ConsoleTexts, 'shared'>;
+
+export type ConsoleRoutes = Record<PageName, { id?: string } | undefined>;
+
+export interface PageProps {
+  /** The record that the address names, or empty. */
+  id: string;
+}
