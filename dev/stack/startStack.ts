@@ -60,6 +60,11 @@ async function writeFunctionSettings(
       from: 'codes@guinze.test',
       requireTLS: false,
     },
+    kannel: {
+      url: `${stack.inboxUrl}/cgi-bin/sendsms`,
+      username: 'inbox',
+      password: 'inbox',
+    },
   };
   await writeEnvironmentFile(path.join(directory, '.env.local'), {
     REGION,

@@ -1,4 +1,5 @@
 import type { Contact } from '../../domain/records';
+import { createKannelSender, type KannelSettings } from './kannelSender';
 import { createMailSender, type SmtpSettings } from './mailSender';
 
 export interface CodeMessage {
@@ -16,8 +17,15 @@ export type CodeSenders = Partial<Record<Contact['channel'], CodeSender>>;
 
 export interface CodeDeliverySettings {
   smtp?: SmtpSettings;
+  kannel?: KannelSettings;
 }
 
-export function createCodeSenders({ smtp }: CodeDeliverySettings): CodeSenders {
-  return { email: smtp && createMailSender(smtp) };
+export function createCodeSenders({
+  smtp,
+  kannel,
+}: CodeDeliverySettings): CodeSenders {
+  return {
+    email: smtp && createMailSender(smtp),
+    sms: kannel && createKannelSender(kannel),
+  };
 }
