@@ -1,9 +1,10 @@
 import type { Input, Result } from '../../domain/api';
+import { buildBranchNameQuery } from '../../domain/queries/administration';
 import type { Actor, Branch } from '../../domain/records';
-import { buildSearchTerms } from '../../domain/search';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { deriveId } from '../services/hashing';
+import { assertNameAvailable, buildNameFields } from './names';
 
 export async function createBranch(
   context: ServerContext,
@@ -12,17 +13,19 @@ export async function createBranch(
 ): Promise<Result<'createBranch'>> {
   const id = deriveId('branch', actor.networkId, requestId);
   const reference = context.database.getReference('branches', id);
-  await context.database.runTransaction(id, async (transaction) => {
+  const queueKey = `branches/${actor.networkId}`;
+  await context.database.runTransaction(queueKey, async (transaction) => {
     if ((await transaction.get(reference)).exists) {
       return;
     }
+    const nameQuery = buildBranchNameQuery(actor, name);
+    await assertNameAvailable(context, transaction, nameQuery, id);
     const branch: Branch = {
       id,
       networkId: actor.networkId,
       branchId: id,
       posId: null,
-      name,
-      searchTerms: buildSearchTerms([name]),
+      ...buildNameFields(name),
     };
     transaction.create(reference, branch);
     writeAuditEntry(context, transaction, {

@@ -1,6 +1,6 @@
+import { maskContact } from '../../domain/administration/contact';
 import type { Input, Result } from '../../domain/api';
-import { maskPhoneNumber } from '../../domain/phoneNumber';
-import type { Actor, Contact, User } from '../../domain/records';
+import type { Actor, User } from '../../domain/records';
 import { buildSearchTerms } from '../../domain/search';
 import { createFieldRefusal } from '../../domain/validation';
 import { writeAuditEntry } from '../audit';
@@ -10,10 +10,11 @@ import { getAccountId } from '../signIn/identifiers';
 import { runWithNewCredential } from '../signIn/passwords';
 import { resolveMemberScope } from './memberScope';
 
-export function maskContact({ channel, address }: Contact): string {
-  return channel === 'sms'
-    ? maskPhoneNumber(address)
-    : address.replace(/^(.).*@/, '$1•••@');
+export function getNewMemberId(
+  { networkId }: Actor,
+  requestId: string
+): string {
+  return deriveId('user', networkId, requestId);
 }
 
 export async function createMember(
@@ -24,7 +25,7 @@ export async function createMember(
   const { database } = context;
   const { networkId } = actor;
   const { login, displayName, role, contact, password } = input;
-  const userId = deriveId('user', networkId, input.requestId);
+  const userId = getNewMemberId(actor, input.requestId);
   const accountId = getAccountId(networkId, login);
   const userReference = database.getReference('users', userId);
   const accountReference = database.getReference('accounts', accountId);
@@ -68,7 +69,13 @@ export async function createMember(
         actor,
         action: 'member.create',
         target: user,
-        details: { name: displayName, login, role },
+        details: {
+          name: displayName,
+          login,
+          role,
+          branchName: scope.branchName,
+          posName: scope.posName,
+        },
       });
     })
   );

@@ -1,10 +1,11 @@
 import type { Input, Result } from '../../domain/api';
+import { buildPointOfSaleNameQuery } from '../../domain/queries/administration';
 import type { Actor, PointOfSale } from '../../domain/records';
-import { buildSearchTerms } from '../../domain/search';
 import { requireInScope } from '../access';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { deriveId } from '../services/hashing';
+import { assertNameAvailable, buildNameFields } from './names';
 
 export async function createPointOfSale(
   context: ServerContext,
@@ -14,7 +15,8 @@ export async function createPointOfSale(
   const { database } = context;
   const id = deriveId('pointOfSale', actor.networkId, requestId);
   const reference = database.getReference('pointsOfSale', id);
-  await database.runTransaction(id, async (transaction) => {
+  const queueKey = `pointsOfSale/${actor.networkId}`;
+  await database.runTransaction(queueKey, async (transaction) => {
     if ((await transaction.get(reference)).exists) {
       return;
     }
@@ -22,14 +24,15 @@ export async function createPointOfSale(
       actor,
       await transaction.get(database.getReference('branches', branchId))
     );
+    const nameQuery = buildPointOfSaleNameQuery(actor, branchId, name);
+    await assertNameAvailable(context, transaction, nameQuery, id);
     const pointOfSale: PointOfSale = {
       id,
       networkId: actor.networkId,
       branchId,
       posId: id,
-      name,
       branchName: branch.name,
-      searchTerms: buildSearchTerms([name]),
+      ...buildNameFields(name),
     };
     transaction.create(reference, pointOfSale);
     writeAuditEntry(context, transaction, {
