@@ -1,6 +1,7 @@
+import { newWorkspaceSchema } from '../../domain/administration/workspaceSchemas';
 import type { Actor, Workspace } from '../../domain/records';
 import { pickScope } from '../../domain/scope';
-import { createFieldRefusal } from '../../domain/validation';
+import { createFieldRefusal, parseInput } from '../../domain/validation';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { getWorkspaceId } from '../signIn/identifiers';
@@ -18,10 +19,11 @@ export function buildOperatorActor(networkId: string): Actor {
   };
 }
 
-export function createWorkspace(
+export async function createWorkspace(
   context: ServerContext,
-  input: Omit<Workspace, 'id'>
+  fields: Omit<Workspace, 'id'>
 ): Promise<Workspace> {
+  const input = parseInput(newWorkspaceSchema, fields);
   const id = getWorkspaceId(input.code);
   const reference = context.database.getReference('workspaces', id);
   return context.database.runTransaction(id, async (transaction) => {
