@@ -38,7 +38,7 @@ const CAUSE_DESCRIPTIONS = {
   missingTime: 'the date has no time of day',
   invalidTime: 'the time is not a valid HH:mm or HH:mm:ss time',
   nonexistentTime: 'a daylight-saving change skips this time in the time zone',
-  invalidPeriod: 'the period ends before it starts',
+  invalidPeriod: "the report's period is missing, or ends before it starts",
   debitAndCredit: 'the row has both a debit and a credit',
   totalMismatch: 'the stated total differs from the sum of the rows',
   balanceMismatch:

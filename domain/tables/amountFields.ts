@@ -6,6 +6,7 @@ import { createFieldError } from './TableError';
 import { isScientificNotation, readText, requireValue } from './textFields';
 
 const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
+const EXPONENT_NUMBER = /^-?\d\.(\d+)e\+(\d+)$/i;
 // The integer part, the decimal mark, the decimals and a currency suffix.
 const DECIMAL_NUMBER = /^(.*\d)([.,])(\d+)(\D*)$/;
 // Sums of binary floats differ from the exact value beyond this many decimals.
@@ -17,7 +18,13 @@ function getNumberText(field: Field): string {
   if (typeof field.cell === 'number') {
     return field.cell.toFixed(SIGNIFICANT_DECIMAL_COUNT);
   }
-  return readText(requireValue(field))
+  const text = readText(requireValue(field));
+  // 6.0000E+04 spells out every digit, whereas 6E+04 may stand for 59,600.
+  const [, decimals, exponent] = EXPONENT_NUMBER.exec(text) ?? [];
+  if (decimals !== undefined && decimals.length >= Number(exponent)) {
+    return Number(text).toFixed(SIGNIFICANT_DECIMAL_COUNT);
+  }
+  return text
     .normalize('NFKC')
     .replace(/[\u2212\u2013]/, '-')
     .replace(/’/g, "'")

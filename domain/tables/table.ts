@@ -40,10 +40,14 @@ export function checkRowCount(
   }
 }
 
+export function isTruncatedRow(row: SheetRow, columnCount: number): boolean {
+  return row.isUnterminated === true && row.cells.length < columnCount;
+}
+
 /** Refuses a CSV line that was cut short, or split at an unquoted separator. */
 function checkFieldCount<Key extends string>(row: TableRow<Key>): void {
   const { columnCount } = row.header;
-  if (row.isUnterminated && row.cells.length < columnCount) {
+  if (isTruncatedRow(row, columnCount)) {
     throw new TableError('truncatedFile', row);
   }
   const [extraCell] = listFilledCells(row.cells.slice(columnCount));
