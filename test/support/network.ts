@@ -110,7 +110,7 @@ export async function createTestNetwork(
     async addAgent(displayName, agentBranchId = branchId) {
       const agentPosId = await builder.addPointOfSale(
         agentBranchId,
-        `Kiosque ${displayName[0]}`
+        `Kiosque ${displayName}`
       );
       return builder.addMember({
         role: 'agent',
