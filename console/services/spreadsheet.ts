@@ -7,7 +7,7 @@ import {
   type ParsingOptions,
   type WorkBook,
 } from '@e965/xlsx';
-import { DAY_MS, SECOND_MS } from '../../domain/calendar';
+import { ensureString } from 'ensure-string';
 import {
   MAX_IMPORT_FILE_BYTES,
   MAX_IMPORT_FILE_ROW_COUNT,
@@ -15,9 +15,10 @@ import {
 import {
   checkRowCount,
   isEmptyCell,
+  parseDateSerial,
   TableError,
+  UNIX_EPOCH_SERIALS,
   type Cell,
-  type DateCell,
   type Sheet,
   type SheetRow,
 } from '../../domain/tables';
@@ -29,14 +30,14 @@ export interface OutputSheet {
 }
 
 const XLSX_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const ZIP_END_SIGNATURE = [0x50, 0x4b, 0x05, 0x06];
+const ZIP_END_FIELD_BYTES = 18;
+const MAX_ZIP_END_BYTES = 65_557;
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** Titles, headers and totals. The table's reader applies the exact limit. */
 const MAX_LAYOUT_ROW_COUNT = 150_000;
 const NON_EMPTY_LINE = /[^\s,;|"].*/g;
 const UNCLOSED_QUOTE = /^"[^"]*[\r\n]/;
-/** The serial number of 1 January 1970 in each of Excel's date systems. */
-const UNIX_EPOCH_SERIALS = { from1900: 25_569, from1904: 24_107 };
-const MAX_DATE_SERIAL = 2_900_000;
 const MIN_COLUMN_WIDTH = 10;
 const MAX_COLUMN_WIDTH = 50;
 
@@ -50,21 +51,13 @@ const PARSING_OPTIONS: ParsingOptions = {
   cellFormula: false,
 };
 
-// Computed in UTC, so that the process's time zone has no effect.
-function toDateCell(serial: number, format: string, epoch: number): DateCell {
-  const seconds = Math.round(((serial - epoch) * DAY_MS) / SECOND_MS);
-  const isoText = new Date(seconds * SECOND_MS).toISOString();
-  const hasTime =
-    !Number.isInteger(serial) || serial === 0 || /h/i.test(format);
-  return {
-    day: serial < 1 ? null : isoText.slice(0, 10),
-    time: hasTime ? isoText.slice(11, 19) : null,
-  };
-}
-
 function toNumericCell(value: number, format: string, epoch: number): Cell {
-  if (SSF.is_date(format) && value >= 0 && value <= MAX_DATE_SERIAL) {
-    return toDateCell(value, format, epoch);
+  const date = SSF.is_date(format) ? parseDateSerial(value, epoch) : null;
+  if (date !== null) {
+    // A whole serial number is midnight only if its format shows hours.
+    const isDayOnly =
+      Number.isInteger(value) && value > 0 && !/h/i.test(format);
+    return isDayOnly ? { ...date, time: null } : date;
   }
   // A format such as 000000 holds an identifier's leading zeros.
   if (/^00+$/.test(format) && /^\d{1,15}$/.test(String(value))) {
@@ -139,14 +132,6 @@ function readBinaryFile(bytes: Uint8Array): Sheet[] {
     : sheets;
 }
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new TableError('unsupportedEncoding');
-  }
-}
-
 function checkLineCount(text: string): void {
   const lines = text.matchAll(NON_EMPTY_LINE);
   for (let lineCount = 1; !lines.next().done; lineCount += 1) {
@@ -177,6 +162,34 @@ function readCsvText(text: string): Sheet[] {
   return [{ name: null, rows }];
 }
 
+function hasSignature(
+  bytes: Uint8Array,
+  signature: number[],
+  offset = 0
+): boolean {
+  return signature.every((byte, index) => bytes[offset + index] === byte);
+}
+
+/** SheetJS may never return from an archive that lacks its end record. */
+function checkZipEnd(bytes: Uint8Array): void {
+  const tail = bytes.subarray(-MAX_ZIP_END_BYTES, -ZIP_END_FIELD_BYTES);
+  if (
+    !tail.some((_byte, offset) => hasSignature(tail, ZIP_END_SIGNATURE, offset))
+  ) {
+    throw new TableError('unreadableFile');
+  }
+}
+
+function readSheets(bytes: Uint8Array): Sheet[] {
+  if (hasSignature(bytes, XLSX_SIGNATURE)) {
+    checkZipEnd(bytes);
+    return readBinaryFile(bytes);
+  }
+  return hasSignature(bytes, XLS_SIGNATURE)
+    ? readBinaryFile(bytes)
+    : readCsvText(ensureString(bytes));
+}
+
 /** Lets a caller refuse a file by its size, before loading its bytes. */
 export function checkFileSize(byteCount: number): void {
   if (byteCount > MAX_IMPORT_FILE_BYTES) {
@@ -188,12 +201,7 @@ export function checkFileSize(byteCount: number): void {
 /** Reads xls, xlsx or CSV, by content. Throws `TableError` on a refusal. */
 export function readSpreadsheet(bytes: Uint8Array): Sheet[] {
   checkFileSize(bytes.length);
-  const isBinary = [XLSX_SIGNATURE, XLS_SIGNATURE].some((signature) =>
-    signature.every((byte, index) => bytes[index] === byte)
-  );
-  const sheets = isBinary
-    ? readBinaryFile(bytes)
-    : readCsvText(decodeText(bytes));
+  const sheets = readSheets(bytes);
   if (sheets.every(({ rows }) => rows.length === 0)) {
     throw new TableError('emptyFile');
   }

@@ -31,7 +31,12 @@ const COLUMNS = {
   amount: { names: ['Montant', 'Amount'] },
   commission: { names: ['Commission', 'Commissions'], isOptional: true },
   counterpart: { names: ['Correspondant', 'Counterpart'], isOptional: true },
-  status: { names: ['Statut', 'Status', 'État'], isOptional: true },
+  // Matched loosely: without this column, failed rows would count as succeeded.
+  status: {
+    names: ['Statut'],
+    pattern: /\b(statu[st]?s?|etat)\b/,
+    isOptional: true,
+  },
   currency: { names: ['Devise', 'Currency'], isOptional: true },
 } satisfies ColumnSpecs<string>;
 

@@ -3,6 +3,7 @@ import {
   createFieldError,
   foldCell,
   formatHundredths,
+  getCellText,
   isEmptyCell,
   readHundredths,
   readKeyword,
@@ -53,7 +54,8 @@ export function readAmount(field: Field, status: OperatorStatus): Amount {
 
 /** An empty cell is zero, as is the dash that accounting formats show. */
 export function readOptionalHundredths(field: Field): bigint {
-  return foldCell(field.cell) === '' ? 0n : readHundredths(field);
+  const text = getCellText(field.cell);
+  return text === '' || text === '-' ? 0n : readHundredths(field);
 }
 
 export function readCommission(field: Field): string {

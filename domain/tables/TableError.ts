@@ -6,7 +6,6 @@ const CAUSE_DESCRIPTIONS = {
   emptyFile: 'the file is empty',
   unreadableFile:
     'the file is damaged, password-protected, or not xls, xlsx or CSV',
-  unsupportedEncoding: 'the text is not UTF-8; save it as CSV UTF-8 or xlsx',
   truncatedFile: 'the file ends in the middle of a row',
   unclosedQuote: 'a quoted field has no closing quote',
   headerNotFound: 'no header row with the required column names was found',

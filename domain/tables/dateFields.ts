@@ -7,8 +7,9 @@ import {
   type Day,
   type TimeRange,
 } from '../calendar';
+import { parseDateSerial, UNIX_EPOCH_SERIALS } from './dateSerial';
 import { parseDay, parseTimeOfDay } from './dateSpellings';
-import { isEmptyCell, type Field } from './sheet';
+import { getCellText, isEmptyCell, type Cell, type Field } from './sheet';
 import { createFieldError } from './TableError';
 import { readText, requireValue } from './textFields';
 
@@ -26,6 +27,19 @@ interface DateParts {
 /** `timeField` supplies the time of day unless it is absent or empty. */
 export type InstantReader = (dateField: Field, timeField?: Field) => Date;
 
+/** A date cell that lost its format is a number; its fraction is the time. */
+function resolveSerial(field: Field): Cell {
+  const { cell } = requireValue(field);
+  if (typeof cell !== 'number') {
+    return typeof cell === 'string' ? readText(field) : cell;
+  }
+  // 8.15 or 815 typed as a time would be a day in 1900 or 1902.
+  const isSerial = cell < 1 || cell >= UNIX_EPOCH_SERIALS.from1900;
+  return (
+    (isSerial && parseDateSerial(cell, UNIX_EPOCH_SERIALS.from1900)) || cell
+  );
+}
+
 function requireTime(text: string, field: Field): string {
   const time = parseTimeOfDay(text);
   if (time === null) {
@@ -39,7 +53,7 @@ function formatUtcOffset(text: string): string {
 }
 
 function readDateParts(field: Field): DateParts {
-  const text = readText(requireValue(field));
+  const text = getCellText(resolveSerial(field));
   const [, dayText = text, timeText, offsetText] =
     DATE_WITH_TIME.exec(text) ?? [];
   const day = parseDay(dayText);
@@ -59,8 +73,8 @@ export function readDay(field: Field): Day {
 
 /** Returns `HH:mm:ss`. */
 export function readTimeOfDay(field: Field): string {
-  const { cell } = requireValue(field);
-  const text = typeof cell === 'object' ? cell.time : readText(field);
+  const cell = resolveSerial(field);
+  const text = typeof cell === 'object' ? cell.time : getCellText(cell);
   return requireTime(text ?? '', field);
 }
 

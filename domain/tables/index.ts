@@ -1,5 +1,6 @@
 export * from './amountFields';
 export * from './dateFields';
+export * from './dateSerial';
 export * from './HeaderMatcher';
 export * from './sheet';
 export * from './table';

@@ -39,6 +39,8 @@ export interface Field extends RowLocation {
 
 // eslint-disable-next-line no-control-regex
 const SPACES_AND_CONTROLS = /[\s\u0000-\u001f\u007f]+/g;
+// Most cells are printable ASCII without a space, and need no cleaning.
+const CLEAN_WORD = /^[!-~]*$/;
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e]/g;
 
 /** Returns the cell as one trimmed line of NFC text. */
@@ -48,6 +50,9 @@ export function getCellText(cell: Cell): string {
   }
   if (typeof cell === 'object') {
     return `${cell.day ?? ''} ${cell.time ?? ''}`.trim();
+  }
+  if (CLEAN_WORD.test(cell)) {
+    return cell;
   }
   return cell
     .replace(INVISIBLE_MARKS, '')

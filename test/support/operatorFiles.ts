@@ -40,6 +40,7 @@ export interface RowOptions {
 }
 
 export interface FileOptions {
+  /** CSV by default. SheetJS needs about a minute to write 30,000 rows of xls. */
   format?: FileFormat;
   timezone?: string;
 }
@@ -129,7 +130,7 @@ export function formatCsv(
     .join('');
 }
 
-export function encodeGrid(grid: Grid, format: FileFormat): Buffer {
+export function encodeGrid(grid: Grid, format: FileFormat = 'csv'): Buffer {
   if (format === 'csv') {
     return Buffer.from(formatCsv(grid));
   }
@@ -311,7 +312,7 @@ export function buildOrangeFile(
   rows: readonly OperatorRow[],
   options: OrangeOptions = {}
 ): Buffer {
-  return encodeGrid(buildOrangeGrid(rows, options), options.format ?? 'xls');
+  return encodeGrid(buildOrangeGrid(rows, options), options.format);
 }
 
 /** The layout has no commission column. */
@@ -319,14 +320,14 @@ export function buildMtnFile(
   rows: readonly OperatorRow[],
   options: FileOptions = {}
 ): Buffer {
-  return encodeGrid(buildMtnGrid(rows, options), options.format ?? 'csv');
+  return encodeGrid(buildMtnGrid(rows, options), options.format);
 }
 
 export function buildPlainFile(
   rows: readonly OperatorRow[],
   options: FileOptions = {}
 ): Buffer {
-  return encodeGrid(buildPlainGrid(rows, options), options.format ?? 'csv');
+  return encodeGrid(buildPlainGrid(rows, options), options.format);
 }
 
 export function readOperatorBytes(
