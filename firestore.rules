@@ -128,6 +128,68 @@ service cloud.firestore {
       allow read: if isInScope(resource.data);
     }
 
+    match /transactions/{id} {
+      allow read: if isInScope(resource.data);
+    }
+
+    match /searchableTransactions/{id} {
+      allow read: if isInScope(resource.data);
+    }
+
+    match /statements/{id} {
+      allow read: if isInScope(resource.data);
+    }
+
+    match /imports/{id} {
+      allow read: if isAdministratorOf(resource.data);
+    }
+
+    match /verifications/{id} {
+      allow read: if isAdministratorOf(resource.data);
+    }
+
+    function isInFieldScope(record) {
+      return isInScope(record)
+        && getRecord('workspaces', getClaims().networkId).fieldEnabled == true;
+    }
+
+    // A colleague at the same point of sale is left out.
+    function isOwnerOrSupervisor(record) {
+      return !hasRole('agent') || record.userId == request.auth.uid;
+    }
+
+    match /checkIns/{id} {
+      allow read: if isInFieldScope(resource.data)
+        && isOwnerOrSupervisor(resource.data);
+    }
+
+    match /kpis/{id} {
+      allow read: if isInFieldScope(resource.data)
+        && isOwnerOrSupervisor(resource.data);
+    }
+
+    match /tickets/{id} {
+      allow read: if isInFieldScope(resource.data);
+    }
+
+    match /ticketPositions/{id} {
+      allow get: if isInFieldScope(resource.data);
+    }
+
+    match /tasks/{id} {
+      function isTick(task, stored) {
+        return task.diff(stored).affectedKeys().hasOnly(['done', 'doneAt', 'deviceId'])
+          && task.done is bool
+          && task.doneAt == (task.done ? request.time : null)
+          && task.deviceId == getSession().deviceId;
+      }
+
+      allow read: if isInFieldScope(resource.data);
+      allow update: if isInFieldScope(resource.data)
+        && resource.data.assigneeId == request.auth.uid
+        && isTick(request.resource.data, resource.data);
+    }
+
     // Mirrors domain/movements/: test/rules/movements.test.ts runs one table
     // of cases against both.
     match /movements/{id} {

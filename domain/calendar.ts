@@ -54,6 +54,22 @@ export function addMilliseconds(instant: Date, durationMs: number): Date {
   return new Date(instant.getTime() + durationMs);
 }
 
+type OptionalInstant = Date | null | undefined;
+
+function toMilliseconds(instants: OptionalInstant[]): number[] {
+  return instants.flatMap((instant) => (instant ? [instant.getTime()] : []));
+}
+
+/** Ignores missing values; at least one must be present. */
+export function getEarliest(...instants: OptionalInstant[]): Date {
+  return new Date(Math.min(...toMilliseconds(instants)));
+}
+
+/** Ignores missing values, and returns the epoch when there are only those. */
+export function getLatest(...instants: OptionalInstant[]): Date {
+  return new Date(Math.max(0, ...toMilliseconds(instants)));
+}
+
 export function countSecondsUntil(deadline: Date, now: Date): number {
   const remainingMs = deadline.getTime() - now.getTime();
   return Math.max(0, Math.ceil(remainingMs / SECOND_MS));
@@ -111,6 +127,13 @@ export function getMonthPeriod(month: Month): Period {
     start: `${month}-01`,
     end: addDays(`${addMonths(month, 1)}-01`, -1),
   };
+}
+
+/** Returns the calendar month that `period` is exactly, or null. */
+export function findWholeMonth({ start, end }: Period): Month | null {
+  const month = start.slice(0, MONTH_FORMAT.length);
+  const monthPeriod = getMonthPeriod(month);
+  return start === monthPeriod.start && end === monthPeriod.end ? month : null;
 }
 
 export function getTimeRange(period: Period, timezone: string): TimeRange {

@@ -25,3 +25,10 @@ export function toggleItem<T>(items: readonly T[], item: T): T[] {
     ? items.filter((other) => other !== item)
     : [...items, item];
 }
+
+/** Of records with the same id, keeps the last, at the position of the first. */
+export function indexById<T extends { id: string }>(
+  records: readonly T[]
+): Map<string, T> {
+  return new Map(records.map((record) => [record.id, record]));
+}

@@ -10,3 +10,5 @@ export const MAX_IMPORT_FILE_ROW_COUNT = 200_000;
 export const MAX_IMPORT_CALL_ROW_COUNT = 1_000;
 export const MAX_STATEMENT_DAY_COUNT = 366;
 export const MAX_BATCH_VALIDATION_COUNT = 50;
+/** Above it, a statement totals its transactions without listing them. */
+export const MAX_STATEMENT_TRANSACTION_COUNT = 10_000;

@@ -6,6 +6,7 @@ export type Amount = string;
 export const CURRENCY = 'GNF';
 
 const GROUP_SEPARATORS: Record<Language, string> = { fr: '\u00a0', en: ',' };
+const DECIMAL_SEPARATORS: Record<Language, string> = { fr: ',', en: '.' };
 const MINUS_SIGN = '\u2212';
 const CURRENCY_AFFIX = /^(gnf|fg)\s*|\s*(gnf|fg)$/gi;
 const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}([ .,'])\d{3}(\2\d{3})*)$/;
@@ -57,6 +58,17 @@ export function formatSignedAmount(
   language: Language
 ): string {
   return (BigInt(amount) > 0n ? '+' : '') + formatAmount(amount, language);
+}
+
+/** Formats an operator's commission, such as `2375.50`. */
+export function formatDecimalAmount(
+  amount: string,
+  language: Language
+): string {
+  const [francs = '', hundredths] = amount.split('.');
+  return (
+    groupDigits(francs, language) + DECIMAL_SEPARATORS[language] + hundredths
+  );
 }
 
 export function sumAmounts(amounts: readonly (Amount | bigint)[]): bigint {

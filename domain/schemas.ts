@@ -39,6 +39,14 @@ export const daySchema = v.pipe(
   v.check(isValidDay, 'dayInvalid')
 );
 
+export const periodSchema = v.pipe(
+  v.object({ start: daySchema, end: daySchema }),
+  v.forward(
+    v.check(({ start, end }) => start <= end, 'periodReversed'),
+    ['end']
+  )
+);
+
 export const monthSchema = v.pipe(
   v.string('required'),
   v.regex(/^20\d{2}-(0[1-9]|1[0-2])$/, 'required')

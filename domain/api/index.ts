@@ -7,6 +7,12 @@ import {
   type AdministrationResults,
 } from './administration';
 import {
+  fieldSchemas,
+  type FieldAuditAction,
+  type FieldRefusalReason,
+  type FieldResults,
+} from './field';
+import {
   decisionSchemas,
   movementSchemas,
   type MovementAuditAction,
@@ -14,12 +20,24 @@ import {
   type MovementResults,
 } from './movements';
 import {
+  reportSchemas,
+  type ReportAuditAction,
+  type ReportResults,
+} from './reports';
+import {
   accountSchemas,
   signInSchemas,
   type SignInAuditAction,
   type SignInRefusalReason,
   type SignInResults,
 } from './signIn';
+import {
+  anomalySchemas,
+  importSchemas,
+  type TransactionAuditAction,
+  type TransactionRefusalReason,
+  type TransactionResults,
+} from './transactions';
 
 /**
  * Each group is one callable that takes `{operation, input}`, so that its
@@ -28,7 +46,11 @@ import {
 export const OPERATION_GROUPS = {
   account: accountSchemas,
   administration: administrationSchemas,
+  anomalies: anomalySchemas,
+  field: fieldSchemas,
+  imports: importSchemas,
   movements: movementSchemas,
+  reports: reportSchemas,
 };
 
 export const OPERATION_SCHEMAS = {
@@ -36,11 +58,21 @@ export const OPERATION_SCHEMAS = {
   ...decisionSchemas,
   ...accountSchemas,
   ...administrationSchemas,
+  ...anomalySchemas,
+  ...fieldSchemas,
+  ...importSchemas,
   ...movementSchemas,
+  ...reportSchemas,
 };
 
 interface Results
-  extends SignInResults, MovementResults, AdministrationResults {}
+  extends
+    SignInResults,
+    MovementResults,
+    AdministrationResults,
+    TransactionResults,
+    ReportResults,
+    FieldResults {}
 
 export type RefusalReason =
   | 'invalidInput'
@@ -53,11 +85,18 @@ export type RefusalReason =
   | 'unexpected'
   | SignInRefusalReason
   | MovementRefusalReason
-  | AdministrationRefusalReason;
+  | AdministrationRefusalReason
+  | TransactionRefusalReason
+  | FieldRefusalReason;
 
 /** `targetType.verb` */
 export type AuditAction =
-  SignInAuditAction | MovementAuditAction | AdministrationAuditAction;
+  | SignInAuditAction
+  | MovementAuditAction
+  | AdministrationAuditAction
+  | TransactionAuditAction
+  | ReportAuditAction
+  | FieldAuditAction;
 
 type Schemas = typeof OPERATION_SCHEMAS;
 export type Operation = keyof Schemas;

@@ -18,10 +18,24 @@ export function listLowStockSims(affiliation: Affiliation): SimBalance[] {
   );
 }
 
-/** Returns `affiliation` with the posting added to its figures. */
+function addStock(sim: SimBalance, amount: bigint, at: Date): SimBalance {
+  const gap = sim.operatorGap;
+  return {
+    ...sim,
+    uvStock: (BigInt(sim.uvStock) + amount).toString(),
+    // A line dated before the operator's balance changes the books at that time.
+    operatorGap:
+      gap && at < gap.at
+        ? { ...gap, amount: (BigInt(gap.amount) - amount).toString() }
+        : gap,
+  };
+}
+
+/** Returns `affiliation` with a posting dated `at` added to its figures. */
 export function applyPosting(
   affiliation: Affiliation,
-  { entries, carry }: Posting
+  { entries, carry }: Posting,
+  at: Date
 ): Affiliation {
   const sims = { ...affiliation.sims };
   for (const entry of entries.filter(({ figure }) => figure === 'uvStock')) {
@@ -31,8 +45,7 @@ export function applyPosting(
         `simId ${entry.simId} is not in affiliation ${affiliation.id}`
       );
     }
-    const simStock = BigInt(sim.uvStock) + entry.amount;
-    sims[sim.id] = { ...sim, uvStock: simStock.toString() };
+    sims[sim.id] = addStock(sim, entry.amount, at);
   }
   const cashDebt =
     BigInt(affiliation.cashDebt) + sumEntries(entries, 'cashDebt');

@@ -65,5 +65,9 @@ export function projectMovement(
     affiliation.timezone,
     reversedLines
   );
-  return applyPosting(affiliation, buildPosting(effect, affiliation));
+  return applyPosting(
+    affiliation,
+    buildPosting(effect, affiliation),
+    affiliation.updatedAt
+  );
 }

@@ -45,6 +45,7 @@ const ignoredFieldSchema = v.pipe(
 const referenceSchema = v.pipe(
   v.string(),
   v.trim(),
+  v.toUpperCase(),
   v.maxLength(MAX_NAME_LENGTH, 'nameTooLong')
 );
 

@@ -58,15 +58,16 @@ export function buildMovementLinesQuery(
   };
 }
 
+/** The server passes no principal, because rules do not apply to it. */
 export function buildEarlierTotalsQuery(
-  principal: Principal,
   affiliationId: string,
-  month: Month
+  month: Month,
+  principal?: Principal
 ): QuerySpec<'monthTotals'> {
   return {
     collection: 'monthTotals',
     filters: [
-      ...buildScopeFilters(principal),
+      ...(principal ? buildScopeFilters(principal) : []),
       ['affiliationId', '==', affiliationId],
       ['month', '<', month],
     ],

@@ -15,7 +15,8 @@ export const LINE_KINDS = [
 ] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
-export type Direction = 'send' | 'receive';
+export const DIRECTIONS = ['send', 'receive'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
 
 export interface CommissionRate {
   startsAt: Date;
@@ -36,10 +37,10 @@ export interface SimBalance {
   msisdnMasked: string;
   uvStock: Amount;
   closed: boolean;
-  /** End of the period that completed imports cover. */
+  /** The latest time that the operator's data reaches. */
   operatorDataAt: Date | null;
   /** The operator's closing balance minus the books' at that time. */
-  operatorGap: Amount | null;
+  operatorGap: { amount: Amount; at: Date } | null;
 }
 
 export interface Sim extends SimBalance, PosScope {
@@ -99,7 +100,8 @@ export interface AffiliationSearchEntry extends PosScope {
   searchTerms: string[];
 }
 
-export type LineSource = MovementType | Direction | 'opening' | 'carryOver';
+export type LineSource =
+  MovementType | Direction | 'ownTransfer' | 'opening' | 'carryOver';
 
 /** What the lines of one event have in common. */
 export interface LineOrigin {
@@ -128,7 +130,7 @@ export interface MonthTotal extends PosScope, Record<Figure, number> {
   affiliationId: string;
   month: Month;
   kinds: Partial<Record<Figure, Partial<Record<LineKind, number>>>>;
-  lineCount: number;
+  updatedAt: Date;
 }
 
 export interface LedgerCollections {

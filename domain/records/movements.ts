@@ -82,6 +82,8 @@ export interface Movement extends NewMovement {
   sourceTransfer?: { id: string; at: Date };
   /** The operator transfers that it is paired with. */
   transactionIds?: string[];
+  /** True while an active top-up or UV return has no transfer. */
+  unpaired?: boolean;
   missingFromOperatorFile?: boolean;
 }
 

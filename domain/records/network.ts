@@ -1,4 +1,5 @@
 import type { Principal, Role, Scope } from '../scope';
+import type { KpiTargets } from './field';
 
 export interface Workspace {
   id: string;
@@ -6,6 +7,10 @@ export interface Workspace {
   name: string;
   timezone: string;
   fieldEnabled: boolean;
+}
+
+export interface StoredWorkspace extends Workspace {
+  kpiTargets?: KpiTargets;
 }
 
 export interface Branch extends Scope {
@@ -42,6 +47,7 @@ export interface User extends Scope {
   workingHours: WorkingSlot[];
   contactMasked: string;
   disabled: boolean;
+  kpiTargets?: KpiTargets;
   searchTerms: string[];
 }
 
@@ -80,7 +86,7 @@ export interface Session extends Actor {
 }
 
 export interface NetworkCollections {
-  workspaces: Workspace;
+  workspaces: StoredWorkspace;
   branches: Branch;
   pointsOfSale: PointOfSale;
   users: User;

@@ -31,6 +31,10 @@ type ProtectedField =
 /**
  * One affiliation's books inside a Firestore transaction, and the only code
  * that changes a figure. Writes are buffered until `flush`.
+ *
+ * The affiliation's document is the lock for its lines, movements and
+ * transactions: whatever changes them rewrites it. They can therefore be queried
+ * outside the transaction, which fails and runs again if they changed.
  */
 export class Ledger {
   readonly transaction: Transaction;
@@ -57,7 +61,7 @@ export class Ledger {
 
   postEvent(event: LedgerEvent): Entry[] {
     const posting = buildPosting(event, this.current);
-    this.current = applyPosting(this.current, posting);
+    this.current = applyPosting(this.current, posting, event.origin.at);
     const { id: affiliationId, timezone } = this.current;
     const month = getMonth(event.origin.at, timezone);
     for (const { figure, kind, simId, amount } of posting.entries) {
@@ -79,6 +83,13 @@ export class Ledger {
 
   updateAffiliation(changes: Partial<Omit<Affiliation, ProtectedField>>): void {
     this.current = { ...this.current, ...changes };
+  }
+
+  /** Makes `flush` rewrite the affiliation even if none of its fields changed. */
+  markChanged(): void {
+    if (this.current === this.initial) {
+      this.current = { ...this.initial };
+    }
   }
 
   addSim(id: string, msisdnMasked: string): void {

@@ -1,13 +1,18 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { Month } from '../../domain/calendar';
+import { getLedgerKpiChanges } from '../../domain/field/ledgerKpis';
 import { FIGURE_KINDS, getMonthTotalId } from '../../domain/ledger/breakdown';
 import { sumAmounts, toSafeInteger } from '../../domain/money';
-import type {
-  Affiliation,
-  BalanceLine,
-  Figure,
-  LineKind,
+import { buildEarlierTotalsQuery } from '../../domain/queries/ledger';
+import {
+  FIGURES,
+  type Affiliation,
+  type BalanceLine,
+  type Figure,
+  type LineKind,
 } from '../../domain/records';
 import { pickScope } from '../../domain/scope';
+import { incrementKpi } from '../field/kpis';
 import type { Database } from '../services/database';
 
 function buildIncrement(lines: BalanceLine[], figure: Figure): FieldValue {
@@ -29,7 +34,10 @@ function buildKindIncrements(
   );
 }
 
-/** Integer increments are exact, and spare a read of each month's document. */
+/**
+ * Adds new lines to their months' totals and to the agent's indicators. Integer
+ * increments are exact, and spare a read of each document.
+ */
 export function writeMonthTotals(
   database: Database,
   transaction: Transaction,
@@ -46,7 +54,7 @@ export function writeMonthTotals(
         id,
         affiliationId: affiliation.id,
         month,
-        lineCount: FieldValue.increment(lines.length),
+        updatedAt: FieldValue.serverTimestamp(),
         cashDebt: buildIncrement(lines, 'cashDebt'),
         savings: buildIncrement(lines, 'savings'),
         uvStock: buildIncrement(lines, 'uvStock'),
@@ -58,5 +66,26 @@ export function writeMonthTotals(
       },
       { merge: true }
     );
+    const credit = {
+      ...pickScope(affiliation),
+      userId: affiliation.userId,
+      month,
+    };
+    for (const [name, change] of getLedgerKpiChanges(lines)) {
+      incrementKpi(database, transaction, credit, name, change);
+    }
   }
+}
+
+export function sumEarlierMonths(
+  database: Database,
+  affiliationId: string,
+  month: Month,
+  transaction?: Transaction
+): Promise<Record<Figure, bigint>> {
+  return database.sumFields(
+    buildEarlierTotalsQuery(affiliationId, month),
+    FIGURES,
+    transaction
+  );
 }

@@ -43,6 +43,22 @@ function assertPostable(
   }
 }
 
+/** A movement recorded from a transfer cannot post once that transfer is settled. */
+async function assertTransferUnsettled(
+  { database }: ServerContext,
+  { sourceTransfer }: Movement
+): Promise<void> {
+  const transfer =
+    sourceTransfer &&
+    (await database.getRecord('transactions', sourceTransfer.id));
+  if (transfer?.status === 'validated' || transfer?.status === 'rejected') {
+    throw new Refusal(
+      'transferAlreadyPosted',
+      `Transaction ${transfer.id} is already ${transfer.status}`
+    );
+  }
+}
+
 /** A SIM's commission for a month is claimed until its movement is reversed. */
 function getCommissionClaimReference(
   { database }: ServerContext,
@@ -81,6 +97,7 @@ export async function postMovement(
     reversal?.lines ?? []
   );
   assertPostable(movement, effect, affiliation);
+  await assertTransferUnsettled(context, movement);
   if (movement.commissionMonth !== null) {
     await claimCommissionMonth(context, ledger, movement);
   }
@@ -102,7 +119,7 @@ export async function postMovement(
     ledger.updateAffiliation({ lastPaymentAt: at });
   }
   if (reversal !== null) {
-    writeReversal(context, ledger, movement, reversal);
+    await writeReversal(context, ledger, movement, reversal);
     if (reversal.original.commissionMonth !== null) {
       ledger.transaction.delete(
         getCommissionClaimReference(context, reversal.original)

@@ -4,6 +4,7 @@ import type { ServerContext } from '../context';
 import { runLedgerTransaction, type Ledger } from '../ledger/Ledger';
 import { requireRecord } from '../services/database';
 import { deriveId } from '../services/hashing';
+import { reconcileMovement } from '../transactions/reconcileSim';
 
 export interface Registration {
   movement: Movement;
@@ -103,6 +104,9 @@ export function registerMovement(
     async (ledger) => {
       const registration = await readRegistration(context, ledger, movement);
       writeRegistration(context, ledger, registration);
+      const current = registration.movement;
+      const status = isDuplicate(registration) ? 'rejected' : current.status;
+      await reconcileMovement(context, ledger, { ...current, status });
     }
   );
 }

@@ -9,6 +9,7 @@ import type { BalanceLine, Movement } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import type { ServerContext } from '../context';
 import type { Ledger } from '../ledger/Ledger';
+import { reconcileMovement } from '../transactions/reconcileSim';
 
 interface Reversal {
   original: Movement;
@@ -19,15 +20,14 @@ interface Reversal {
 
 async function findLastPaymentTime(
   { database }: ServerContext,
-  { affiliation, transaction }: Ledger,
+  { affiliation }: Ledger,
   excluded: Movement
 ): Promise<Date> {
   if (!PAYMENT_TYPES.includes(excluded.type)) {
     return affiliation.lastPaymentAt;
   }
   const payments = await database.listRecords(
-    buildValidatedByTypeQuery(affiliation.id, PAYMENT_TYPES),
-    transaction
+    buildValidatedByTypeQuery(affiliation.id, PAYMENT_TYPES)
   );
   const lastPayment = payments.find(
     (payment) => payment.id !== excluded.id && isActiveMovement(payment)
@@ -54,20 +54,23 @@ export async function readReversal(
     );
   }
   const [lines, lastPaymentAt] = await Promise.all([
-    database.listRecords(buildMovementLinesQuery(original), ledger.transaction),
+    database.listRecords(buildMovementLinesQuery(original)),
     findLastPaymentTime(context, ledger, original),
   ]);
   return { original, lines, lastPaymentAt };
 }
 
 export function writeReversal(
-  { database }: ServerContext,
+  context: ServerContext,
   ledger: Ledger,
   movement: Movement,
   { original, lastPaymentAt }: Reversal
-): void {
+): Promise<void> {
+  const link = { reversedById: movement.id };
   ledger.updateAffiliation({ lastPaymentAt });
-  ledger.transaction.update(database.getReference('movements', original.id), {
-    reversedById: movement.id,
-  });
+  ledger.transaction.update(
+    context.database.getReference('movements', original.id),
+    link
+  );
+  return reconcileMovement(context, ledger, { ...original, ...link });
 }

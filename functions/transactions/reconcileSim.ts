@@ -1,0 +1,88 @@
+import type { TimeRange } from '../../domain/calendar';
+import { getMovementTime } from '../../domain/movements/movementEffect';
+import { MOVEMENT_DEFINITIONS } from '../../domain/movements/movementTypes';
+import type { Movement } from '../../domain/records';
+import { getPairingWindow, type Link } from '../../domain/transactions/pairing';
+import {
+  reconcile,
+  type Reconciliation,
+} from '../../domain/transactions/reconciliation';
+import type { ServerContext } from '../context';
+import type { Ledger } from '../ledger/Ledger';
+import { loadPairingPool } from './pairingPool';
+import { writeTransaction } from './transactionWrites';
+
+/** `transfers`, `movements` and `coverage` are what the transaction is about to commit. */
+interface SimChange extends Partial<Link> {
+  simId: string;
+  range: TimeRange;
+  coverage?: TimeRange[];
+}
+
+function writeReconciliation(
+  context: ServerContext,
+  ledger: Ledger,
+  { transfers, movements }: Reconciliation
+): void {
+  transfers.forEach((transfer) => writeTransaction(context, ledger, transfer));
+  for (const { id, ...pairing } of movements) {
+    ledger.markChanged();
+    ledger.transaction.update(
+      context.database.getReference('movements', id),
+      pairing
+    );
+  }
+}
+
+/** Pairs a SIM's transfers and movements again, in the transaction that changes them. */
+export async function reconcileSim(
+  context: ServerContext,
+  ledger: Ledger,
+  { simId, range, coverage, transfers = [], movements = [] }: SimChange
+): Promise<void> {
+  const { database } = context;
+  const [pool, storedCoverage] = await Promise.all([
+    loadPairingPool(database, simId, range, { transfers, movements }),
+    coverage ? undefined : database.getRecord('operatorCoverages', simId),
+  ]);
+  const ranges = coverage ?? storedCoverage?.ranges ?? [];
+  writeReconciliation(
+    context,
+    ledger,
+    reconcile(pool, ranges, ledger.affiliation.timezone)
+  );
+}
+
+/** Does nothing for a type of movement that has no operator transfer. */
+export async function reconcileMovement(
+  context: ServerContext,
+  ledger: Ledger,
+  movement: Movement
+): Promise<void> {
+  const { simId, type, operatorReference } = movement;
+  if (simId === null || !MOVEMENT_DEFINITIONS[type].transferDirection) {
+    return;
+  }
+  const { sims, timezone } = ledger.affiliation;
+  const operatorDataAt = sims[simId]?.operatorDataAt ?? null;
+  const movements = [movement];
+  // The usual case, which needs no query: the operator's data is still to come.
+  if (
+    operatorDataAt === null ||
+    (operatorReference === null &&
+      operatorDataAt < getPairingWindow(movement, timezone).from &&
+      !movement.transactionIds?.length)
+  ) {
+    return writeReconciliation(
+      context,
+      ledger,
+      reconcile({ transfers: [], movements }, [], timezone)
+    );
+  }
+  const time = getMovementTime(movement);
+  return reconcileSim(context, ledger, {
+    simId,
+    range: { from: time, until: time },
+    movements,
+  });
+}
