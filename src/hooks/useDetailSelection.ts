@@ -9,6 +9,8 @@ import { useStackNavigation } from './useStackNavigation';
 const DETAIL_ROUTES = {
   affiliations: 'BalanceDetail',
   movements: 'MovementDetail',
+  transactions: 'TransactionDetail',
+  tickets: 'TicketDetail',
 } as const;
 
 export interface DetailSelection<T> {

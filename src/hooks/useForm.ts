@@ -27,7 +27,7 @@ export interface Form<Values> {
   reset(values?: Values): void;
 }
 
-interface FormOptions<Values> {
+export interface FormOptions<Values> {
   initialValues: Values;
   schema: v.GenericSchema | ((values: Values) => v.GenericSchema);
   /** Maps the values to the schema's input, when their shapes differ. */

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { indexById } from '../../domain/collections';
 import {
   getNextCursor,
   type Cursor,
@@ -41,10 +42,7 @@ export function toListState<T>(query: UseQueryResult<T[]>): ListState<T> {
 
 /** A record whose sort value changed between two pages can be in both. */
 function flattenPages<T extends { id: string }>(pages: T[][]): T[] {
-  const recordsById = new Map(
-    pages.flat().map((record) => [record.id, record])
-  );
-  return [...recordsById.values()];
+  return [...indexById(pages.flat()).values()];
 }
 
 interface PagingOptions {

@@ -28,11 +28,13 @@ export function useRecord<Name extends CollectionName>(
 /** Reads a bounded list whole. A null `spec` reads nothing. */
 export function useRecords<Name extends CollectionName>(
   collection: Name,
-  spec: QuerySpec<Name> | null
+  spec: QuerySpec<Name> | null,
+  options: { staleTime?: number } = {}
 ): UseQueryResult<Collections[Name][]> {
   const { backend } = useServices();
   return useScreenQuery({
     queryKey: [collection, 'list', spec],
     queryFn: spec === null ? skipToken : () => backend.listRecords(spec),
+    ...options,
   });
 }

@@ -31,9 +31,9 @@ async function readBreakdown(
   const affiliationId = affiliation.id;
   async function sumTotalsBefore(firstExcluded: Month): Promise<Amount> {
     const spec = buildEarlierTotalsQuery(
-      principal,
       affiliationId,
-      firstExcluded
+      firstExcluded,
+      principal
     );
     return (await backend.sumRecords(spec, [figure]))[figure];
   }

@@ -19,7 +19,13 @@ const STORED_COLLECTIONS: readonly unknown[] = [
   'affiliations',
   'auditEntries',
   'balanceLines',
+  'kpis',
+  'monthTotals',
   'movements',
+  'statements',
+  'tasks',
+  'tickets',
+  'transactions',
   'users',
   'workspaces',
 ] satisfies CollectionName[];

@@ -10,6 +10,7 @@ import type {
   CollectionName,
   Collections,
   NewMovement,
+  Task,
 } from '../../domain/records';
 import type { Refusal } from '../../domain/refusal';
 
@@ -22,10 +23,14 @@ export interface Observer<T> {
   onError(refusal: Refusal): void;
 }
 
+export type TaskTick = Pick<Task, 'id' | 'done' | 'deviceId'>;
+
 export type RequestOutcome = 'succeeded' | RefusalReason;
 
 /** The server. Every method rejects with a Refusal, and none queues a write. */
 export interface Backend {
+  /** The base address of the HTTPS functions. */
+  functionsUrl: string;
   callOperation<Name extends Operation>(
     operation: Name,
     input: Payload<Name>
@@ -57,5 +62,6 @@ export interface Backend {
   ): Unsubscribe;
   /** Resolves to the new movement's id. */
   createMovement(movement: NewMovement): Promise<string>;
+  setTaskDone(tick: TaskTick): Promise<void>;
   watchOutcomes(listener: (outcome: RequestOutcome) => void): Unsubscribe;
 }

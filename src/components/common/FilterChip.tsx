@@ -7,11 +7,13 @@ interface FilterChipProps<T> extends FieldBinding<T> {
   /** Names the filter, and is the chip's text while its value is null. */
   label: string;
   options: readonly Option<T>[];
+  emptyText?: string;
 }
 
 export function FilterChip<T>({
   label,
   options,
+  emptyText,
   value,
   onChange,
 }: FilterChipProps<T>): ReactElement {
@@ -32,6 +34,7 @@ export function FilterChip<T>({
         <OptionDialog
           title={label}
           options={options}
+          emptyText={emptyText}
           value={value}
           onSelect={onChange}
           onDismiss={() => setIsOpen(false)}

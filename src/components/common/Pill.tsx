@@ -26,6 +26,10 @@ const STATUS_TONES = {
   validated: 'positive',
   rejected: 'muted',
   anomaly: 'danger',
+  open: 'warning',
+  inProgress: 'accent',
+  resolved: 'positive',
+  closed: 'muted',
 } as const;
 
 interface StatusPillProps {

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { CollectionName } from '../../../domain/records';
 import type { FieldBinding } from '../../hooks';
 import { Chip } from './Chip';
-import {
-  RecordPicker,
-  useRecordLabel,
-  type RecordSource,
-} from './RecordPicker';
+import { RecordPicker, useRecordLabel } from './RecordPicker';
+import type { RecordSource } from './recordSources';
 import { PickerField } from './SelectField';
 
 interface RecordChoiceProps<Name extends CollectionName> {

@@ -1,10 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildActiveMembersQuery } from '../../../domain/queries/members';
-import type { PagedQuerySpec } from '../../../domain/queries/querySpec';
-import type { CollectionName, Collections } from '../../../domain/records';
-import type { Principal, Role } from '../../../domain/scope';
+import type { CollectionName } from '../../../domain/records';
 import {
   getRecordKey,
   usePagedRecords,
@@ -15,26 +12,8 @@ import {
 import { Dialog } from './Dialog';
 import { OptionList, type Option } from './OptionDialog';
 import { ListPlaceholder, LoadMoreButton } from './RecordList';
+import type { RecordSource } from './recordSources';
 import { SearchField } from './SearchField';
-
-/** A collection that is too large to list whole, and how to search it. */
-export interface RecordSource<Name extends CollectionName> {
-  collection: Name;
-  buildQuery(principal: Principal, searchText: string): PagedQuerySpec<Name>;
-  describeRecord(record: Collections[Name]): Omit<Option, 'value'>;
-}
-
-export function createMemberSource(role: Role | null): RecordSource<'users'> {
-  return {
-    collection: 'users',
-    buildQuery: (principal, searchText) =>
-      buildActiveMembersQuery(principal, role, searchText),
-    describeRecord: (user) => ({
-      label: user.displayName,
-      description: user.posName ?? user.branchName ?? undefined,
-    }),
-  };
-}
 
 /** Returns the chosen record's label, or undefined when `id` is null. */
 export function useRecordLabel<Name extends CollectionName>(

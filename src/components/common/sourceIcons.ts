@@ -17,6 +17,7 @@ export const SOURCE_ICONS: Record<
   reversal: { icon: 'undo-variant', iconTone: 'danger' },
   send: { icon: 'arrow-top-right', iconTone: 'warning' },
   receive: { icon: 'arrow-bottom-left', iconTone: 'positive' },
+  ownTransfer: { icon: 'swap-horizontal', iconTone: 'accent' },
   opening: { icon: 'flag-outline', iconTone: 'muted' },
   carryOver: { icon: 'swap-horizontal', iconTone: 'muted' },
   commission: { icon: 'percent', iconTone: 'positive' },

@@ -7,15 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../App.styles';
-import { usePalette } from '../../hooks';
+import { useIsFieldEnabled, usePalette } from '../../hooks';
 import type { TabRoutes } from '../../types/navigation';
 import { HomeScreen } from '../balances';
 import { AppIcon, AppText, type IconName } from '../common';
+import { FieldScreen } from '../field';
 import {
   MovementsScreen,
   useDecidableCount,
   useUnconfirmedMovement,
 } from '../movements';
+import { StatementsScreen } from '../statements';
+import { TransactionsScreen } from '../transactions';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -51,6 +54,7 @@ export function MemberTabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const decidableCount = useDecidableCount();
+  const isFieldEnabled = useIsFieldEnabled();
   useUnconfirmedMovement();
   return (
     <Tabs.Navigator
@@ -68,6 +72,11 @@ export function MemberTabs(): ReactElement {
         options={buildTabOptions(t('balances.home'), 'home-variant-outline')}
       />
       <Tabs.Screen
+        name="Transactions"
+        component={TransactionsScreen}
+        options={buildTabOptions(t('transactions.title'), 'swap-vertical')}
+      />
+      <Tabs.Screen
         name="Movements"
         component={MovementsScreen}
         options={{
@@ -75,6 +84,21 @@ export function MemberTabs(): ReactElement {
           tabBarBadge: decidableCount || undefined,
         }}
       />
+      <Tabs.Screen
+        name="Statements"
+        component={StatementsScreen}
+        options={buildTabOptions(
+          t('statements.title'),
+          'file-document-outline'
+        )}
+      />
+      {isFieldEnabled && (
+        <Tabs.Screen
+          name="Field"
+          component={FieldScreen}
+          options={buildTabOptions(t('field.title'), 'map-marker-outline')}
+        />
+      )}
     </Tabs.Navigator>
   );
 }

@@ -4,8 +4,11 @@ import type { ReactElement } from 'react';
 import { useNavigationTheme, usePushMessages } from '../../hooks';
 import type { StackRoutes } from '../../types/navigation';
 import { BalanceDetail } from '../balances';
+import { TicketDetail, TicketFormScreen } from '../field';
 import { MovementDetail, MovementFormScreen } from '../movements';
 import { ProfileScreen } from '../profile';
+import { StatementScreen } from '../statements';
+import { TransactionDetail } from '../transactions';
 import { MemberTabs } from './MemberTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -26,6 +29,16 @@ export function RootNavigator(): ReactElement {
           {({ route }) => <MovementDetail id={route.params.id} />}
         </Stack.Screen>
         <Stack.Screen name="MovementForm" component={MovementFormScreen} />
+        <Stack.Screen name="TransactionDetail">
+          {({ route }) => <TransactionDetail id={route.params.id} />}
+        </Stack.Screen>
+        <Stack.Screen name="Statement">
+          {({ route }) => <StatementScreen {...route.params} />}
+        </Stack.Screen>
+        <Stack.Screen name="TicketDetail">
+          {({ route }) => <TicketDetail id={route.params.id} />}
+        </Stack.Screen>
+        <Stack.Screen name="TicketForm" component={TicketFormScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
       </Stack.Navigator>
     </NavigationContainer>

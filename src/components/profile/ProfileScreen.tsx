@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useSession } from '../../hooks';
 import {
@@ -8,6 +8,7 @@ import {
   Card,
   CopyableRow,
   DetailRow,
+  DialogButton,
   MemberAvatar,
   QueryView,
   Row,
@@ -25,7 +26,6 @@ export function ProfileContent(): ReactElement {
   const { actor, workspace, signOut } = useSession();
   const userQuery = useRecord('users', actor.userId);
   const signOutAction = useMutation({ mutationFn: signOut });
-  const [isChangingPassword, setIsChangingPassword] = useState(false);
   return (
     <>
       <Card isLarge>
@@ -53,12 +53,9 @@ export function ProfileContent(): ReactElement {
       </QueryView>
       <PreferenceControls />
       <SectionTitle>{t('profile.account')}</SectionTitle>
-      <Button
-        variant="secondary"
-        icon="key-outline"
-        label={t('profile.changePassword')}
-        onPress={() => setIsChangingPassword(true)}
-      />
+      <DialogButton icon="key-outline" label={t('profile.changePassword')}>
+        {(closeDialog) => <PasswordDialog onDismiss={closeDialog} />}
+      </DialogButton>
       <Button
         variant="secondary"
         icon="logout"
@@ -66,9 +63,6 @@ export function ProfileContent(): ReactElement {
         isBusy={signOutAction.isPending}
         onPress={signOutAction.mutate}
       />
-      {isChangingPassword && (
-        <PasswordDialog onDismiss={() => setIsChangingPassword(false)} />
-      )}
     </>
   );
 }

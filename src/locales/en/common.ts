@@ -43,6 +43,8 @@ export const commonTexts = {
     tomorrow: 'Tomorrow',
     trail: 'Who did what',
     yesterday: 'Yesterday',
+    confirm: 'Confirm',
+    date: 'Date',
   },
   roles: {
     agent: 'Agent',
@@ -54,6 +56,10 @@ export const commonTexts = {
     validated: 'Validated',
     rejected: 'Rejected',
     anomaly: 'Anomaly',
+    open: 'Open',
+    inProgress: 'In progress',
+    resolved: 'Resolved',
+    closed: 'Closed',
   },
   profile: {
     title: 'Profile',
@@ -69,5 +75,14 @@ export const commonTexts = {
     signOut: 'Sign out',
     theme: 'Theme',
     workingHours: 'Working hours',
+  },
+  periods: {
+    title: 'Period',
+    any: 'All dates',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    custom: 'Custom period',
+    from: 'From',
+    to: 'To',
   },
 };

@@ -34,6 +34,21 @@ export const errorTexts = {
       'This SIM already has its commission for that month.',
     affiliationClosed: 'This affiliation is closed.',
     simClosed: 'This SIM is no longer on this affiliation.',
+    importIncomplete: 'Some rows did not arrive. Import the file again.',
+    alreadySettled: 'This anomaly has already been settled.',
+    linkNotBalanced: 'The totals of the two sides must agree.',
+    movementNotLinkable: 'One of these movements is no longer available.',
+    transferAlreadyPosted:
+      'This transfer has already been settled, so validating would count it twice. Reject this movement.',
+    fieldDisabled: 'The field module is not enabled for this network.',
+    outsideWorkingHours: 'Outside your working hours',
+    locationDenied:
+      'Your location shows that you are on site, so nothing was saved without it. Allow it in the phone’s settings.',
+    noFix:
+      'Your position was not found, so nothing was saved. Turn location on and step outside.',
+    tooManyComments: 'A ticket holds at most 200 comments.',
+    assigneeOutOfScope:
+      'This member has no access to the ticket’s point of sale.',
   },
   validation: {
     invalid: 'This value is not valid.',
@@ -60,5 +75,10 @@ export const errorTexts = {
     passwordTooLong: 'At most 200 characters.',
     passwordUnchanged: 'Choose a password other than the current one.',
     passwordsDiffer: 'The two passwords differ.',
+    descriptionTooLong: 'At most 4,000 characters.',
+    periodReversed: 'The end comes before the start.',
+    periodTooLong: 'A statement covers at most 366 days.',
+    currencyNotGnf: 'The currency must be GNF.',
+    tooManyRowsInFile: 'At most 200,000 rows in a file.',
   },
 };

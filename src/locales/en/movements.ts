@@ -96,8 +96,8 @@ export const movementsTexts = {
       duplicateOf: 'Sent twice. Only the other copy counts.',
       reverses: 'This undoes another movement.',
       reversedBy: 'This movement was reversed.',
+      transfer: 'Confirmed by the operator’s file.',
     },
-    openLinked: 'Open the linked movement',
     receipt: {
       share: 'Share the receipt',
       title: '{{network}} · Receipt {{number}}',

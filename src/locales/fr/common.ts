@@ -44,6 +44,8 @@ export const commonTexts = {
     tomorrow: 'Demain',
     trail: 'Qui a fait quoi',
     yesterday: 'Hier',
+    confirm: 'Confirmer',
+    date: 'Date',
   },
   roles: {
     agent: 'Agent',
@@ -55,6 +57,10 @@ export const commonTexts = {
     validated: 'Validé',
     rejected: 'Rejeté',
     anomaly: 'Anomalie',
+    open: 'Ouvert',
+    inProgress: 'En cours',
+    resolved: 'Résolu',
+    closed: 'Fermé',
   },
   profile: {
     title: 'Profil',
@@ -70,5 +76,14 @@ export const commonTexts = {
     signOut: 'Se déconnecter',
     theme: 'Thème',
     workingHours: 'Horaires de travail',
+  },
+  periods: {
+    title: 'Période',
+    any: 'Toutes les dates',
+    thisMonth: 'Ce mois-ci',
+    lastMonth: 'Le mois dernier',
+    custom: 'Autre période',
+    from: 'Du',
+    to: 'Au',
   },
 };

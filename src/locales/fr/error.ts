@@ -34,6 +34,21 @@ export const errorTexts = {
     commissionAlreadyPosted: 'Cette SIM a déjà sa commission pour ce mois.',
     affiliationClosed: 'Cette affiliation est clôturée.',
     simClosed: 'Cette SIM n’est plus sur cette affiliation.',
+    importIncomplete:
+      'Des lignes ne sont pas arrivées. Importez à nouveau le fichier.',
+    alreadySettled: 'Cette anomalie a déjà été traitée.',
+    linkNotBalanced: 'Les totaux des deux côtés doivent être égaux.',
+    movementNotLinkable: 'L’un de ces mouvements n’est plus disponible.',
+    transferAlreadyPosted:
+      'Ce transfert a déjà été traité : le valider le compterait deux fois. Rejetez ce mouvement.',
+    fieldDisabled: 'Le module terrain n’est pas activé pour ce réseau.',
+    outsideWorkingHours: 'En dehors de vos horaires de travail',
+    locationDenied:
+      'Votre position prouve que vous êtes sur place : sans elle, rien n’a été enregistré. Autorisez-la dans les réglages du téléphone.',
+    noFix:
+      'Position introuvable : rien n’a été enregistré. Activez la localisation et placez-vous dehors.',
+    tooManyComments: 'Un ticket contient 200 commentaires au plus.',
+    assigneeOutOfScope: 'Ce membre n’a pas accès au point de vente du ticket.',
   },
   validation: {
     invalid: 'Cette valeur n’est pas valide.',
@@ -60,5 +75,10 @@ export const errorTexts = {
     passwordTooLong: '200 caractères au plus.',
     passwordUnchanged: 'Choisissez un mot de passe différent de l’actuel.',
     passwordsDiffer: 'Les deux mots de passe sont différents.',
+    descriptionTooLong: '4 000 caractères au plus.',
+    periodReversed: 'La fin précède le début.',
+    periodTooLong: 'Un relevé couvre 366 jours au plus.',
+    currencyNotGnf: 'La devise doit être le GNF.',
+    tooManyRowsInFile: '200 000 lignes au plus par fichier.',
   },
 };

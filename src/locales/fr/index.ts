@@ -5,15 +5,19 @@ import { auditTexts } from './audit';
 import { balancesTexts } from './balances';
 import { commonTexts } from './common';
 import { errorTexts } from './error';
+import { fieldTexts } from './field';
 import { movementsTexts } from './movements';
 import { signInTexts } from './signIn';
+import { transactionsTexts } from './transactions';
 
 export const fr: Texts = {
   ...LEDGER_LABELS.fr,
   ...balancesTexts,
   ...commonTexts,
+  ...fieldTexts,
   ...movementsTexts,
   ...signInTexts,
+  ...transactionsTexts,
   auditActions: {
     ...administrationTexts.auditActions,
     ...auditTexts.auditActions,

@@ -99,8 +99,8 @@ export const movementsTexts = {
       duplicateOf: 'Envoyé deux fois. Seul l’autre exemplaire compte.',
       reverses: 'Ce mouvement en annule un autre.',
       reversedBy: 'Ce mouvement a été annulé.',
+      transfer: 'Confirmé par le fichier de l’opérateur.',
     },
-    openLinked: 'Ouvrir le mouvement lié',
     receipt: {
       share: 'Partager le reçu',
       title: '{{network}} · Reçu {{number}}',

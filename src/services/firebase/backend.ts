@@ -12,7 +12,7 @@ import type { FirebaseClients } from './clients';
 import { watchRecord, watchRecords } from './listeners';
 import { countRecords, getRecord, listRecords, sumRecords } from './reads';
 import { REQUEST_TIMEOUT_MS, RequestRunner } from './RequestRunner';
-import { createMovement } from './writes';
+import { createMovement, setTaskDone } from './writes';
 
 // Callables whose operations work through a batch.
 const BATCH_CALLABLES = ['administration', 'imports'];
@@ -42,6 +42,7 @@ export function createBackend(clients: FirebaseClients): Backend {
   }
 
   return {
+    functionsUrl: clients.functionsUrl,
     callOperation,
     signIn: async (customToken) => {
       await runner.runPublic(() => signInWithCustomToken(auth, customToken));
@@ -57,6 +58,8 @@ export function createBackend(clients: FirebaseClients): Backend {
       runner.runSignedIn(() => sumRecords(liteDatabase, spec, fields)),
     createMovement: (movement) =>
       runner.runSignedIn(() => createMovement(liteDatabase, movement)),
+    setTaskDone: (tick) =>
+      runner.runSignedIn(() => setTaskDone(liteDatabase, tick)),
     watchRecord: (collection, id, observer) =>
       watchRecord(liveDatabase, collection, id, observer),
     watchRecords: (spec, observer) =>

@@ -13,6 +13,7 @@ export interface FirebaseSettings {
 export interface FirebaseClients {
   auth: Auth;
   functions: Functions;
+  functionsUrl: string;
   /** For reads and writes: it fails at once when offline and queues nothing. */
   liteDatabase: firestoreLite.Firestore;
   /** For listeners alone. */
@@ -28,6 +29,7 @@ export function createFirebaseClients(
   return {
     auth: initializeAuth(app, { persistence }),
     functions: getFunctions(app, region),
+    functionsUrl: `https://${region}-${projectId}.cloudfunctions.net`,
     liteDatabase: firestoreLite.getFirestore(app),
     liveDatabase: firestore.getFirestore(app),
   };

@@ -15,6 +15,8 @@ export function LineItem({ line }: { line: BalanceLine }): ReactElement {
   function openSource(): void {
     if (movementId !== null) {
       navigation.push('MovementDetail', { id: movementId });
+    } else if (transactionId !== null) {
+      navigation.push('TransactionDetail', { id: transactionId });
     }
   }
 

@@ -22,11 +22,11 @@ function SimRow({ sim }: { sim: SimBalance }): ReactElement {
               time: formatInstant(operatorDataAt),
             })}
       </AppText>
-      {operatorGap !== null && operatorGap !== '0' && (
+      {operatorGap !== null && operatorGap.amount !== '0' && (
         <Hint
           tone="warning"
           text={t('balances.operatorGap', {
-            amount: formatSignedAmount(operatorGap),
+            amount: formatSignedAmount(operatorGap.amount),
           })}
         />
       )}

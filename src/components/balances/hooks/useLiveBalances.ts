@@ -1,5 +1,6 @@
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useDebouncedCallback } from 'use-debounce';
+import { getLatest } from '../../../../domain/calendar';
 import { chunk } from '../../../../domain/collections';
 import {
   AFFILIATION_PAGE_SIZE,
@@ -7,7 +8,6 @@ import {
 } from '../../../../domain/queries/affiliations';
 import type { Affiliation } from '../../../../domain/records';
 import { useInvalidation, useRecordListener, useSession } from '../../../hooks';
-import { getLatestUpdate } from '../utils/getLatestUpdate';
 import { SCOPE_TOTALS_KEY } from './useScopeTotals';
 
 const RELOAD_DEBOUNCE_MS = 500;
@@ -22,14 +22,14 @@ export function useLiveBalances(affiliations: Affiliation[]): void {
   const invalidateCollections = useInvalidation();
   const reloadDependents = useDebouncedCallback(() => {
     queryClient.invalidateQueries({ queryKey: SCOPE_TOTALS_KEY });
-    invalidateCollections(['movements']);
+    invalidateCollections(['movements', 'transactions', 'monthTotals']);
   }, RELOAD_DEBOUNCE_MS);
 
   const specs = chunk(affiliations, AFFILIATION_PAGE_SIZE).map((page) =>
     buildChangedAffiliationsQuery(
       actor,
       page.map((affiliation) => affiliation.id),
-      getLatestUpdate(page)
+      getLatest(...page.map(({ updatedAt }) => updatedAt))
     )
   );
 

@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { SECOND_MS } from '../../../../domain/calendar';
+import { getLatest, SECOND_MS } from '../../../../domain/calendar';
 import { buildLatestChangeQuery } from '../../../../domain/queries/affiliations';
 import type { Affiliation } from '../../../../domain/records';
 import { useInvalidation, useServices, useSession } from '../../../hooks';
-import { getLatestUpdate } from '../utils/getLatestUpdate';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -25,7 +24,9 @@ export function usePeriodicRefresh(affiliations: Affiliation[]): number {
     if (!focusManager.isFocused()) {
       return;
     }
-    const since = lastChangeRef.current ?? getLatestUpdate(affiliations);
+    const since =
+      lastChangeRef.current ??
+      getLatest(...affiliations.map(({ updatedAt }) => updatedAt));
     try {
       const [latest] = await backend.listRecords(
         buildLatestChangeQuery(actor, since)

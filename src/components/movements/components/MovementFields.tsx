@@ -21,7 +21,7 @@ import {
 } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
 import {
-  createMemberSource,
+  AGENT_SOURCE,
   ErrorNotice,
   FieldSet,
   RecordField,
@@ -31,7 +31,6 @@ import {
 } from '../../common';
 import type { MovementForm } from '../hooks/useMovementForm';
 
-const AGENT_SOURCE = createMemberSource('agent');
 const COMMISSION_MONTH_COUNT = 12;
 
 function AdjustmentFields({

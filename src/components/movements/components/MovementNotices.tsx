@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Movement } from '../../../../domain/records';
-import { useStackNavigation } from '../../../hooks';
-import { AppText, Button, Notice } from '../../common';
+import { AppText, Notice, RecordLink } from '../../common';
 
-/** Why a movement was rejected or flagged, and the movements that it is linked to. */
+/** Why a movement was rejected or flagged, and the records that it is linked to. */
 export function MovementNotices({
   movement,
 }: {
   movement: Movement;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { flag, rejectReason, validatedByName, validatedBy, createdBy } =
     movement;
   const links = [
@@ -47,22 +45,22 @@ export function MovementNotices({
       {movement.missingFromOperatorFile && (
         <Notice tone="warning" text={t('movements.notInOperatorFile')} />
       )}
-      {links.map(
-        ({ id, name }) =>
-          id && (
-            <Notice
-              key={name}
-              icon="link-variant"
-              text={t(`movements.links.${name}`)}
-            >
-              <Button
-                variant="link"
-                label={t('movements.openLinked')}
-                onPress={() => navigation.push('MovementDetail', { id })}
-              />
-            </Notice>
-          )
-      )}
+      {links.map(({ id, name }) => (
+        <RecordLink
+          key={name}
+          route="MovementDetail"
+          id={id}
+          label={t(`movements.links.${name}`)}
+        />
+      ))}
+      {movement.transactionIds?.map((id) => (
+        <RecordLink
+          key={id}
+          route="TransactionDetail"
+          id={id}
+          label={t('movements.links.transfer')}
+        />
+      ))}
     </>
   );
 }

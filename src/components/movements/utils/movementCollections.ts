@@ -4,4 +4,5 @@ import type { CollectionName } from '../../../../domain/records';
 export const DECISION_COLLECTIONS: readonly CollectionName[] = [
   'movements',
   'affiliations',
+  'transactions',
 ];

@@ -1,0 +1,2 @@
+export { StatementScreen } from './StatementScreen';
+export { StatementsScreen } from './StatementsScreen';

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OperatorTransaction } from '../../../../domain/records';
+import { useFormatters, useOperation, useRequestId } from '../../../hooks';
+import { ConfirmButton, DialogButton, ReasonDialog } from '../../common';
+import { SETTLEMENT_COLLECTIONS } from '../utils/settlementCollections';
+import { LinkDialog } from './LinkDialog';
+
+export function TransferActions({
+  transaction,
+}: {
+  transaction: OperatorTransaction;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { id: transactionId, direction } = transaction;
+  const amount = useFormatters().formatAmount(transaction.amount);
+  const requestId = useRequestId();
+  const recordMovement = useOperation(
+    'recordTransferMovement',
+    SETTLEMENT_COLLECTIONS
+  );
+  const markOwn = useOperation('markOwnTransfer', SETTLEMENT_COLLECTIONS);
+  const dismiss = useOperation('dismissTransfer', SETTLEMENT_COLLECTIONS);
+  return (
+    <>
+      <DialogButton
+        variant="primary"
+        label={t(`transactions.link.${direction}`)}
+      >
+        {(closeDialog) => (
+          <LinkDialog transfer={transaction} onDismiss={closeDialog} />
+        )}
+      </DialogButton>
+      <ConfirmButton
+        label={t(`transactions.record.${direction}`)}
+        consequence={t('transactions.recordHint', {
+          amount,
+          name: transaction.agentName,
+          sim: transaction.msisdnMasked,
+        })}
+        onConfirm={() =>
+          recordMovement.mutateAsync({ transactionId, requestId })
+        }
+      />
+      <ConfirmButton
+        label={t('transactions.markOwn')}
+        consequence={t('transactions.markOwnHint', { amount })}
+        onConfirm={() => markOwn.mutateAsync({ transactionId })}
+      />
+      <DialogButton label={t('transactions.dismiss')}>
+        {(closeDialog) => (
+          <ReasonDialog
+            title={t('transactions.dismiss')}
+            description={t('transactions.dismissHint')}
+            confirmLabel={t('transactions.dismiss')}
+            onConfirm={(reason) =>
+              dismiss.mutateAsync({ transactionId, reason })
+            }
+            onDismiss={closeDialog}
+          />
+        )}
+      </DialogButton>
+    </>
+  );
+}

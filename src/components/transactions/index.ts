@@ -1,0 +1,2 @@
+export { TransactionDetail } from './components/TransactionDetail';
+export { TransactionsScreen } from './components/TransactionsScreen';
