@@ -34,7 +34,7 @@ export function createEmulatorClients(
     clients.liteDatabase,
     ...splitAddress(firestoreHost)
   );
-  return clients;
+  return { ...clients, functionsUrl };
 }
 
 export function createEmulatorBackend(

@@ -22,7 +22,6 @@ import { getStandInSecret, type TestLogin } from '../stack/types';
 
 /** A signed-in member: use it as a use case's actor, or to sign in again. */
 export interface Member extends Session, TestLogin {
-  address: string;
   customToken: string;
 }
 

@@ -14,10 +14,11 @@ export const HISTORY_DAY_COUNT = 62;
 export const OPENING_STOCK = 3_000_000;
 
 const RESUPPLY_BELOW_STOCK = 2_000_000;
+const RETURN_ABOVE_STOCK = 7_000_000;
 const SUNDAY = 7;
 
 export interface PlannedEvent {
-  type: 'supply' | 'payment' | Direction;
+  type: 'supply' | 'return' | 'payment' | Direction;
   at: Date;
   amount: number;
 }
@@ -65,6 +66,10 @@ export function planActivity(seed: string, today: Day): PlannedEvent[] {
         stock += stockChange;
         cash -= stockChange;
       }
+    }
+    if (stock > RETURN_ABOVE_STOCK) {
+      addEvent('return', 17, 1_000_000);
+      stock -= 1_000_000;
     }
     if (cash > 2_500_000 && random() < 0.7) {
       const amount = Math.floor(cash / 100_000) * 100_000;

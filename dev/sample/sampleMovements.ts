@@ -44,10 +44,10 @@ async function postSampleMovement(
 function listDailyMovements({ sims }: SampleBalance): SampleMovement[] {
   return sims.flatMap((sim) =>
     sim.events.flatMap(({ type, at, amount }, index): SampleMovement[] => {
-      if (type === 'supply') {
+      if (type === 'supply' || type === 'return') {
         return [
           {
-            type: 'topUp',
+            type: type === 'supply' ? 'topUp' : 'uvReturn',
             simId: sim.id,
             amount: String(amount),
             at: addMinutes(at, -3),

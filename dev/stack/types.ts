@@ -21,6 +21,8 @@ export interface TestLogin {
   login: string;
   password: string;
   name: string;
+  /** Where the member's codes go. */
+  address: string;
   role: Role;
   deviceId: string;
   deviceSecret: string;

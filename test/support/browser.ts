@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { getTestStack } from './testStack';
 
 export async function readLatestCode({ address }) {
@@ -68,5 +67,16 @@ export async function submitSignIn(page, member, path = '/app/') {
 
 export async function signIn(page, member, path = '/app/') {
   await submitSignIn(page, member, path);
-  await expect(page.locator('[autocomplete=one-time-code]')).toHaveCount(0);
+  await page
+    .locator('[autocomplete=one-time-code]')
+    .waitFor({ state: 'detached' });
+}
+
+/** Waits until no spinner is left, including one that replaces another. */
+export async function waitUntilLoaded(page) {
+  const spinner = page.getByRole('progressbar', { name: /Loading|Chargement/ });
+  do {
+    await spinner.first().waitFor({ state: 'detached' });
+    await page.waitForTimeout(300);
+  } while (await spinner.count());
 }

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { importFile } from '../../dev/network/imports';
 import { recordMovement } from '../../dev/network/movements';
 import { NetworkBuilder } from '../../dev/network/NetworkBuilder';
 import {
@@ -117,6 +118,10 @@ export async function createTestNetwork(
         displayName,
         posId: agentPosId,
       });
+    },
+
+    importRows(rows, accounts = []) {
+      return importFile(context, administrator, { rows, accounts });
     },
 
     async getFigures({ id } = affiliation) {
