@@ -1,6 +1,12 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../src/components/common';
+import { AffiliationPage, AffiliationsPage } from './components/affiliations';
+import { AuditLogPage } from './components/auditLog';
+import { BranchesPage, PointsOfSalePage } from './components/branches';
+import { DevicesPage } from './components/devices';
+import { MemberPage, MembersPage } from './components/members';
 import { ProfilePage } from './components/profile';
+import { RosterPage } from './components/roster';
 import type { PageName, PageProps } from './types/navigation';
 
 export const SECTIONS = ['network', 'books', 'oversight'] as const;
@@ -18,5 +24,38 @@ export interface PageDefinition {
 
 /** The first page is the default one. */
 export const PAGES: PageDefinition[] = [
+  {
+    name: 'members',
+    Component: MembersPage,
+    menu: { section: 'network', icon: 'account-group-outline' },
+  },
+  { name: 'member', Component: MemberPage, parent: 'members' },
+  { name: 'roster', Component: RosterPage, parent: 'members' },
+  {
+    name: 'devices',
+    Component: DevicesPage,
+    menu: { section: 'network', icon: 'cellphone-key' },
+  },
+  {
+    name: 'branches',
+    Component: BranchesPage,
+    menu: { section: 'network', icon: 'office-building-outline' },
+  },
+  {
+    name: 'pointsOfSale',
+    Component: PointsOfSalePage,
+    menu: { section: 'network', icon: 'storefront-outline' },
+  },
+  {
+    name: 'affiliations',
+    Component: AffiliationsPage,
+    menu: { section: 'books', icon: 'sim-outline' },
+  },
+  { name: 'affiliation', Component: AffiliationPage, parent: 'affiliations' },
+  {
+    name: 'auditLog',
+    Component: AuditLogPage,
+    menu: { section: 'oversight', icon: 'history' },
+  },
   { name: 'profile', Component: ProfilePage },
 ];

@@ -1,2 +1,7 @@
+export * from './useAdministration';
 export * from './useConsoleText';
+export * from './useLocalTime';
+export * from './useOperationForm';
 export * from './usePageLink';
+export * from './useTableErrorText';
+export * from './useUnloadWarning';

@@ -5,6 +5,6 @@ export type PageName = Exclude<keyof ConsoleTexts, 'shared'>;
 export type ConsoleRoutes = Record<PageName, { id?: string } | undefined>;
 
 export interface PageProps {
-  /** The record that the address names, or empty. */
-  id: string;
+  /** The record that the address names. */
+  id: string | null;
 }

@@ -19,10 +19,3 @@ export function formatSerializedSlots(
     formatWeekday(Number(weekday), language)
   );
 }
-
-/** Rewrites `8:30`, `8h30` and `8h` as `HH:mm`. Other text is left for the schema to refuse. */
-export function normalizeTime(text: string): string {
-  const [, hours, minutes = '00'] =
-    /^(\d{1,2})(?: ?[:h] ?(\d{2})?)?$/i.exec(text.trim()) ?? [];
-  return hours === undefined ? text : `${hours.padStart(2, '0')}:${minutes}`;
-}

@@ -69,11 +69,15 @@ export const rosterSchemas = {
   }),
 };
 
+export interface RosterRefusal {
+  reason: RefusalReason;
+  details: RefusalDetails;
+}
+
 export interface RosterOutcome {
-  /**
-   * `new`: this request creates the member, with the password that it sent.
-   * `extended`: the member exists, and gains an affiliation or a SIM.
-   */
+  /** `extended`: the member exists, and gains an affiliation or a SIM. */
   status: 'new' | 'extended' | 'unchanged' | 'refused';
-  refusal: { reason: RefusalReason; details: RefusalDetails } | null;
+  refusal: RosterRefusal | null;
+  /** True when this requestId created the member, even if a later step was refused. */
+  isPasswordSet?: boolean;
 }

@@ -39,7 +39,7 @@ export function ConsoleNavigator(): ReactElement {
             options={{ title: t(`console:${name}.title`) }}
           >
             {({ route }) => (
-              <Component key={route.params?.id} id={route.params?.id ?? ''} />
+              <Component key={route.params?.id} id={route.params?.id ?? null} />
             )}
           </Tabs.Screen>
         ))}

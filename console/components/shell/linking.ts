@@ -2,6 +2,8 @@ import {
   findFocusedRoute,
   type LinkingOptions,
 } from '@react-navigation/native';
+import * as v from 'valibot';
+import { idSchema } from '../../../domain/schemas';
 import type { ConsoleRoutes, PageName } from '../../types/navigation';
 
 /**
@@ -14,8 +16,9 @@ export const LINKING: LinkingOptions<ConsoleRoutes> = {
   getStateFromPath(path) {
     const { searchParams } = new URL(path, location.origin);
     const name = searchParams.get('page');
-    const id = searchParams.get('id') ?? undefined;
-    return name === null ? undefined : { routes: [{ name, params: { id } }] };
+    const id = searchParams.get('id');
+    const params = v.is(idSchema, id) ? { id } : {};
+    return name === null ? undefined : { routes: [{ name, params }] };
   },
 
   getPathFromState(state) {

@@ -1,15 +1,25 @@
+import { tableErrors } from './tableErrors';
+
 export const shared = {
-  sections: { network: 'Network', books: 'Books', oversight: 'Oversight' },
+  sections: {
+    network: 'Network',
+    books: 'Books',
+    oversight: 'Oversight',
+  },
   actions: 'Actions',
   status: 'Status',
   name: 'Name',
   member: 'Member',
   date: 'Date',
-  time: 'Time',
+  start: 'Start',
+  end: 'End',
   create: 'Create',
   edit: 'Edit',
+  rename: 'Rename',
+  refresh: 'Refresh',
   saved: 'Saved',
-  optional: '{{label}} (optional)',
+  none: 'None',
+  optional: 'Optional',
   chooseFile: 'Choose a file',
   oneFileOnly: 'Drop one file at a time.',
   administratorsOnly: 'The console is for network administrators',
@@ -18,4 +28,5 @@ export const shared = {
   missingSettings: 'This console is not configured',
   missingSettingsHint:
     'Add these settings to the .env file, then build the console again:',
+  tableErrors,
 };

@@ -1,15 +1,25 @@
+import { tableErrors } from './tableErrors';
+
 export const shared = {
-  sections: { network: 'Réseau', books: 'Comptes', oversight: 'Contrôle' },
+  sections: {
+    network: 'Réseau',
+    books: 'Comptes',
+    oversight: 'Contrôle',
+  },
   actions: 'Actions',
   status: 'État',
   name: 'Nom',
   member: 'Membre',
   date: 'Date',
-  time: 'Heure',
+  start: 'Début',
+  end: 'Fin',
   create: 'Créer',
   edit: 'Modifier',
+  rename: 'Renommer',
+  refresh: 'Actualiser',
   saved: 'Enregistré',
-  optional: '{{label}} (facultatif)',
+  none: 'Aucun',
+  optional: 'Facultatif',
   chooseFile: 'Choisir un fichier',
   oneFileOnly: 'Déposez un seul fichier à la fois.',
   administratorsOnly: 'La console est réservée aux administrateurs du réseau',
@@ -18,4 +28,5 @@ export const shared = {
   missingSettings: 'Cette console n’est pas configurée',
   missingSettingsHint:
     'Ajoutez ces paramètres au fichier .env, puis recompilez la console :',
+  tableErrors,
 };

@@ -12,6 +12,7 @@ import { planRosterMember, type AffiliationPlan } from './planRosterMember';
 import { getPlanStatus, settleOutcome } from './previewRoster';
 
 type RosterInput = Input<'importRoster'>;
+type Entry = RosterInput['entries'][number];
 
 async function applyAffiliationPlan(
   context: ServerContext,
@@ -35,30 +36,42 @@ async function applyAffiliationPlan(
   }
 }
 
-async function importEntry(
+async function applyEntry(
   context: ServerContext,
   actor: Actor,
   { requestId, workingHours }: RosterInput,
-  { member, password }: RosterInput['entries'][number]
+  { member, password }: Entry
 ): Promise<RosterOutcome['status']> {
   const plan = await planRosterMember(context, actor, member);
-  const memberRequestId = deriveId(requestId, member.login);
-  const newMemberId = getNewMemberId(actor, memberRequestId);
-  if (plan.user === undefined) {
-    await createMember(context, actor, {
-      ...member,
-      ...(await ensureScope(context, actor, requestId, member)),
-      requestId: memberRequestId,
-      password,
-      workingHours,
-    });
-  }
-  const userId = plan.user?.id ?? newMemberId;
+  const { userId } = plan.user
+    ? { userId: plan.user.id }
+    : await createMember(context, actor, {
+        ...member,
+        ...(await ensureScope(context, actor, requestId, member)),
+        requestId: deriveId(requestId, member.login),
+        password,
+        workingHours,
+      });
   for (const affiliationPlan of plan.affiliations) {
     await applyAffiliationPlan(context, actor, userId, affiliationPlan);
   }
-  // A repeated request must still learn that its password is the one in force.
-  return userId === newMemberId ? 'new' : getPlanStatus(plan);
+  return getPlanStatus(plan);
+}
+
+async function importEntry(
+  context: ServerContext,
+  actor: Actor,
+  input: RosterInput,
+  entry: Entry
+): Promise<RosterOutcome> {
+  const outcome = await settleOutcome(applyEntry(context, actor, input, entry));
+  // Read back, so that a repeated request also learns that its password is in force.
+  const newMemberId = getNewMemberId(
+    actor,
+    deriveId(input.requestId, entry.member.login)
+  );
+  const newMember = await context.database.getRecord('users', newMemberId);
+  return { ...outcome, isPasswordSet: newMember !== undefined };
 }
 
 export async function importRoster(
@@ -67,7 +80,7 @@ export async function importRoster(
   input: RosterInput
 ): Promise<Result<'importRoster'>> {
   const outcomes = input.entries.map((entry) =>
-    settleOutcome(importEntry(context, actor, input, entry))
+    importEntry(context, actor, input, entry)
   );
   // An instance loses its CPU once it replies, so every entry must end first.
   await Promise.allSettled(outcomes);

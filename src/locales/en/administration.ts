@@ -36,6 +36,12 @@ export const administrationTexts = {
     tooManySims: 'At most 20 SIMs on an affiliation.',
     tooManyAffiliations: 'At most 10 operators for a member.',
     tooManyMembers: 'At most 20 members at once.',
+    balanceRepeated:
+      'Write this balance on one row only for each agent and operator.',
+    percentageAmbiguous:
+      'This may be a fraction or a percentage. Add the % sign.',
+    rowsDisagree: 'An earlier row with this login has another value.',
+    accountRepeated: 'This number is already on an earlier row.',
     roleUnknown: 'Write Agent, Branch manager or Administrator.',
     affiliationNeedsAgent:
       'Only an agent can have an operator, a SIM or a balance.',

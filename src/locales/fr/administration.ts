@@ -39,6 +39,13 @@ export const administrationTexts = {
     tooManySims: '20 SIM au plus par affiliation.',
     tooManyAffiliations: '10 opérateurs au plus par membre.',
     tooManyMembers: '20 membres au plus à la fois.',
+    balanceRepeated:
+      'Écrivez ce solde sur une seule ligne par agent et par opérateur.',
+    percentageAmbiguous:
+      'Il peut s’agir d’une fraction ou d’un pourcentage. Ajoutez le signe %.',
+    rowsDisagree:
+      'Une ligne précédente avec cet identifiant porte une autre valeur.',
+    accountRepeated: 'Ce numéro figure déjà sur une ligne précédente.',
     roleUnknown: 'Écrivez Agent, Chef d’agence ou Administrateur.',
     affiliationNeedsAgent:
       'Seul un agent peut avoir un opérateur, une SIM ou un solde.',

@@ -1,0 +1,3 @@
+export { AffiliationPage } from './AffiliationPage';
+export { AffiliationsPage } from './AffiliationsPage';
+export { MemberAffiliations } from './MemberAffiliations';

@@ -1,0 +1,2 @@
+export { DevicesPage } from './DevicesPage';
+export { MemberDevices } from './MemberDevices';

@@ -1,0 +1,3 @@
+export { MemberPage } from './MemberPage';
+export { MembersPage } from './MembersPage';
+export { DEFAULT_WORKING_HOURS, WorkingHoursPanel } from './WorkingHoursPanel';
