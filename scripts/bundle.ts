@@ -48,6 +48,7 @@ async function buildBytecode(platform: string): Promise<string> {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--bundle-output=${bundleFile}`,
     `--sourcemap-output=${sourceMapFile}`,
     ...process.argv.slice(2),
