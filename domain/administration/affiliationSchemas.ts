@@ -42,8 +42,8 @@ export const openingEntries = {
     v.array(newSimSchema),
     v.maxLength(MAX_SIM_COUNT, 'tooManySims')
   ),
-  commissionShareBps: v.optional(basisPointsSchema, BASIS_POINTS),
-  savingsRateBps: v.optional(basisPointsSchema, 0),
+  commissionShareBps: v.nullish(basisPointsSchema, BASIS_POINTS),
+  savingsRateBps: v.nullish(basisPointsSchema, 0),
   creditLimit: v.nullish(unsignedBalanceAmountSchema, null),
   lowStockThreshold: v.nullish(unsignedBalanceAmountSchema, null),
 };

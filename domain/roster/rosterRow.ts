@@ -39,6 +39,11 @@ const ROLE_KEYWORDS = new Map<string, Role>([
   ['network administrator', 'networkAdmin'],
 ]);
 
+function readPhoneNumber(field: Field): string | null {
+  // A spreadsheet exports a number with the separators of its format.
+  return parsePhoneNumber(readIdentifier(field).replace(/,/g, ''));
+}
+
 function readCellText(
   row: TableRow<RosterColumn>,
   column: RosterColumn,
@@ -52,7 +57,7 @@ function readCellText(
       return readIdentifier(field);
     case 'contact':
     case 'msisdn':
-      return parsePhoneNumber(readIdentifier(field)) ?? readText(field);
+      return readPhoneNumber(field) ?? readText(field);
     case 'role':
       return ROLE_KEYWORDS.get(foldCell(field.cell)) ?? readText(field);
     case 'openedAt':

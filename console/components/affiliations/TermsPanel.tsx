@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { findLatestRate } from '../../../domain/administration/rates';
 import type { Affiliation } from '../../../domain/records';
-import { Card, DetailRow } from '../../../src/components/common';
+import { Hint } from '../../../src/components/common';
 import { useFormatters, useLanguage } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import { DialogButton, Panel } from '../common';
+import { Columns, DialogButton, Panel, Statistic } from '../common';
 import { TermsDialog } from './TermsDialog';
 import { formatTerms, TERM_FIELDS } from './TermsFields';
 
@@ -31,19 +31,21 @@ export function TermsPanel({
         )
       }
     >
-      <Card>
+      <Columns minWidth={200}>
         {TERM_FIELDS.map((field) => (
-          <DetailRow
+          <Statistic
             key={field}
+            variant="heading"
             label={t(`console:affiliation.terms.${field}`)}
             value={terms[field] || t('console:shared.none')}
           />
         ))}
-        <DetailRow
-          label={t('console:affiliation.ratesSince')}
-          value={formatInstant(findLatestRate(affiliation).startsAt)}
-        />
-      </Card>
+      </Columns>
+      <Hint
+        text={t('console:affiliation.ratesInForce', {
+          time: formatInstant(findLatestRate(affiliation).startsAt),
+        })}
+      />
     </Panel>
   );
 }

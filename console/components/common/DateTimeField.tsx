@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
+import { isValidDay } from '../../../domain/calendar';
 import { fontSize, type AppTheme } from '../../../src/App.styles';
 import { FieldFrame } from '../../../src/components/common';
-import type { FieldBinding } from '../../../src/hooks';
+import { useFormatters, type FieldBinding } from '../../../src/hooks';
+import { joinParts } from '../../../src/utils/text';
 
 interface DateTimeFieldProps extends FieldBinding<string> {
   type: 'date' | 'time' | 'datetime-local';
@@ -19,6 +21,10 @@ export function DateTimeField({
 }: DateTimeFieldProps): ReactElement {
   const { dark, palette } = useTheme<AppTheme>();
   const [isFocused, setIsFocused] = useState(false);
+  const { formatDay } = useFormatters();
+  // The input orders day and month by the browser's locale, so spell the day out.
+  const day = value.slice(0, 10);
+  const dayText = isValidDay(day) && formatDay(day);
   const inputStyle = {
     height: 22,
     padding: 0,
@@ -30,7 +36,11 @@ export function DateTimeField({
     font: `${fontSize.body}px -apple-system, 'Segoe UI', Roboto, Arial, sans-serif`,
   };
   return (
-    <FieldFrame {...frameProps} isFocused={isFocused}>
+    <FieldFrame
+      {...frameProps}
+      hint={joinParts(dayText, frameProps.hint) || undefined}
+      isFocused={isFocused}
+    >
       <input
         type={type}
         aria-label={frameProps.label}

@@ -54,7 +54,7 @@ export function Columns({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE + 2 },
+  header: { minHeight: MIN_TOUCH_SIZE + 2, alignContent: 'center' },
   title: { flexGrow: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { flex: 1 },

@@ -9,16 +9,21 @@ import { Columns } from './Panel';
 interface StatisticProps {
   label: string;
   value: string;
+  variant?: 'title' | 'heading';
 }
 
-export function Statistic({ label, value }: StatisticProps): ReactElement {
+export function Statistic({
+  label,
+  value,
+  variant = 'title',
+}: StatisticProps): ReactElement {
   return (
     <Card testID="statistic">
       <Stack gap="xs">
         <AppText variant="label" tone="muted">
           {label}
         </AppText>
-        <AppText variant="title">{value}</AppText>
+        <AppText variant={variant}>{value}</AppText>
       </Stack>
     </Card>
   );

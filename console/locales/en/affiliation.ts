@@ -22,6 +22,7 @@ export const affiliation = {
     creditLimit: 'Optional. Validators are warned above it.',
     lowStockThreshold: 'Optional. A SIM below it is flagged.',
   },
+  ratesInForce: 'These rates apply since {{time}}.',
   ratesSince: 'Rates apply from',
   backdate: 'Apply new rates from an earlier time',
   backdateHint: 'Otherwise they start now. Posted commissions never change.',

@@ -4,8 +4,6 @@ export const tableErrors = {
   emptyFile: 'The file has no rows.',
   unreadableFile:
     'The file is damaged, protected by a password, or neither Excel nor CSV.',
-  unsupportedEncoding:
-    'The text cannot be read. Save the file as Excel or CSV UTF-8.',
   truncatedFile: 'The file ends in the middle of a row.',
   unclosedQuote: 'A quotation mark is never closed.',
   headerNotFound: 'No row has the expected column names.',

@@ -22,7 +22,8 @@ export const affiliation = {
     creditLimit: 'Facultatif. Au-delà, le valideur est averti.',
     lowStockThreshold: 'Facultatif. En dessous, la SIM est signalée.',
   },
-  ratesSince: 'Taux appliqués depuis le',
+  ratesInForce: 'Ces taux s’appliquent depuis le {{time}}.',
+  ratesSince: 'Taux appliqués à partir du',
   backdate: 'Appliquer les nouveaux taux à une date antérieure',
   backdateHint:
     'Sinon, ils commencent maintenant. Les commissions comptabilisées ne changent pas.',

@@ -4,8 +4,6 @@ export const tableErrors = {
   emptyFile: 'Le fichier ne contient aucune ligne.',
   unreadableFile:
     'Le fichier est endommagé, protégé par un mot de passe, ou n’est ni Excel ni CSV.',
-  unsupportedEncoding:
-    'Le texte est illisible. Enregistrez le fichier au format Excel ou CSV UTF-8.',
   truncatedFile: 'Le fichier s’arrête au milieu d’une ligne.',
   unclosedQuote: 'Un guillemet n’est jamais refermé.',
   headerNotFound: 'Aucune ligne ne porte les noms de colonnes attendus.',
