@@ -2,6 +2,7 @@ import type { BatchResult } from '../../domain/api/transactions';
 import { chunk, groupBy } from '../../domain/collections';
 import { normalizeAccount } from '../../domain/phoneNumber';
 import type { RowOutcome } from '../../domain/records';
+import { isRefusal } from '../../domain/refusal';
 import {
   countOutcomes,
   findHolding,
@@ -11,13 +12,32 @@ import {
   type CheckedRow,
 } from '../../domain/transactions/rowSchema';
 import { createFieldRefusal } from '../../domain/validation';
+import { carryOverRemainder } from '../administration/carryOverRemainder';
 import type { ServerContext } from '../context';
 import { runLedgerTransaction } from '../ledger/Ledger';
+import { buildOperatorActor } from '../operator/createWorkspace';
 import { mapConcurrently } from '../services/concurrency';
 import { loadHoldings } from './holdings';
 import { postRows, type HeldRow } from './postRows';
 
 const ROWS_PER_TRANSACTION = 100;
+
+/** Forwards what late rows posted to a moved SIM. A closed SIM has no successor. */
+async function forwardLateRows(
+  context: ServerContext,
+  networkId: string,
+  affiliationId: string
+): Promise<void> {
+  try {
+    await carryOverRemainder(context, buildOperatorActor(networkId), {
+      affiliationId,
+    });
+  } catch (error) {
+    if (!isRefusal(error, 'noSuccessor')) {
+      throw error;
+    }
+  }
+}
 
 /** Loads a batch from a file or from the feed. Loading it again changes nothing. */
 export async function loadRows(
@@ -65,6 +85,9 @@ export async function loadRows(
         batch.forEach(({ rowIndex }, index) => {
           outcomes[rowIndex] = batchOutcomes[index] as RowOutcome;
         });
+      }
+      if (affiliationRows.some(({ sim }) => sim.endsAt !== null)) {
+        await forwardLateRows(context, networkId, affiliationId);
       }
     }
   );
