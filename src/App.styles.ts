@@ -1,4 +1,6 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme or MD3LightTheme, so
+// importing either would bundle every component.
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20 } as const;
 export const radius = { input: 8, control: 12, card: 20 } as const;
@@ -65,12 +67,13 @@ export function getTint(color: string): string {
   return `${color}1f`;
 }
 
-function buildTheme(base: MD3Theme, palette: Palette): AppTheme {
+function buildTheme(palette: Palette, dark: boolean): AppTheme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     palette,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.accent,
       onPrimary: palette.onFill,
       background: palette.page,
@@ -89,6 +92,6 @@ function buildTheme(base: MD3Theme, palette: Palette): AppTheme {
 }
 
 export const THEMES = {
-  dark: buildTheme(MD3DarkTheme, darkPalette),
-  light: buildTheme(MD3LightTheme, lightPalette),
+  dark: buildTheme(darkPalette, true),
+  light: buildTheme(lightPalette, false),
 };

@@ -70,7 +70,7 @@ export interface LocalDocument {
 export interface DocumentStore {
   /** Rejects with a Refusal unless the server answers 200. */
   downloadPdf(url: string, fileName: string): Promise<LocalDocument>;
-  /** Resolves to false if the member cancels. */
+  /** False if the member cancels, which only iOS reports. */
   shareDocument(document: LocalDocument): Promise<boolean>;
   /** Copies it to where the member keeps files; false if they cancel. */
   saveDocument(document: LocalDocument): Promise<boolean>;

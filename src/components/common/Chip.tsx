@@ -5,7 +5,7 @@ import { usePalette } from '../../hooks';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Row } from './Layout';
-import { Touchable } from './Touchable';
+import { getToggleProps, Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
@@ -19,16 +19,17 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
-  isSelected = false,
+  isSelected,
   icon,
   hasMenu = false,
 }: ChipProps): ReactElement {
   const palette = usePalette();
+  const isToggle = isSelected !== undefined && !hasMenu;
   const tone = isSelected ? 'accent' : 'text';
   const borderColor = isSelected ? palette.accent : palette.outline;
   return (
     <Touchable
-      accessibilityState={{ selected: isSelected }}
+      {...(isToggle && getToggleProps(isSelected))}
       onPress={() => onPress()}
     >
       <Row gap="xs" style={[styles.chip, { borderColor }]}>

@@ -10,9 +10,11 @@ export function FieldError({ error }: { error?: string }): ReactElement | null {
     return null;
   }
   return (
-    <AppText role="alert" aria-live="polite" variant="label" tone="danger">
-      {error}
-    </AppText>
+    <Stack role="alert" aria-live="polite">
+      <AppText variant="label" tone="danger">
+        {error}
+      </AppText>
+    </Stack>
   );
 }
 

@@ -13,6 +13,13 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Makes screen readers announce whether a filter is on. */
+export function getToggleProps(
+  isOn: boolean
+): Pick<PressableProps, 'role' | 'aria-checked'> {
+  return { 'role': 'checkbox', 'aria-checked': isOn };
+}
+
 /** A thumb-sized target that dims while it is pressed. */
 export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   const isFieldDisabled = useIsFieldDisabled();

@@ -13,6 +13,7 @@ import { useFormatters } from '../../../hooks';
 import {
   AppText,
   Card,
+  getToggleProps,
   Notice,
   QueryView,
   Row,
@@ -44,7 +45,7 @@ function BreakdownRows({
         return (
           <Touchable
             key={row.kind}
-            accessibilityState={{ selected: isSelected }}
+            {...getToggleProps(isSelected)}
             onPress={() => onSelectKind(isSelected ? null : row.kind)}
           >
             <Row isSpread isWrapping>

@@ -12,6 +12,7 @@ import {
   CurrencyLabel,
   FieldError,
   Row,
+  Stack,
   useFittedFigure,
   useIsFieldDisabled,
 } from '../../common';
@@ -71,9 +72,9 @@ export function AmountField({
           <CurrencyLabel />
         </Row>
       </Pressable>
-      <Row style={styles.centered}>
+      <Stack style={styles.error}>
         <FieldError error={error} />
-      </Row>
+      </Stack>
       {!isDisabled && (
         <Row gap="xs" isWrapping style={styles.centered}>
           {USUAL_AMOUNTS.map((amount) => {
@@ -91,6 +92,7 @@ export function AmountField({
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   centered: { justifyContent: 'center' },
+  error: { alignItems: 'center', paddingHorizontal: spacing.md },
   input: {
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Movement } from '../../../../domain/records';
-import { useFormatters } from '../../../hooks';
+import { useFormatters, useSession } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
 
 interface MovementText {
@@ -15,11 +15,12 @@ interface MovementText {
 export function useMovementText(movement: Movement): MovementText {
   const { t } = useTranslation();
   const { formatAmount, formatRelativeInstant } = useFormatters();
+  const { actor } = useSession();
   return {
     type: t(`sources.${movement.type}`),
     amount: formatAmount(movement.amount),
     context: joinParts(
-      movement.agentName,
+      movement.agentId !== actor.userId && movement.agentName,
       movement.operatorName,
       formatRelativeInstant(movement.createdAt)
     ),

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { QR_COLORS, spacing } from '../../../App.styles';
 import { Card, CopyableRow } from '../../common';
 import { useSubmission } from '../hooks/useSubmission';
+import { QrCode } from './QrCode';
 import { SignInLayout, type StepNavigationProps } from './SignInLayout';
 
 interface DeviceRefusedScreenProps extends StepNavigationProps {
@@ -30,13 +30,7 @@ export function DeviceRefusedScreen({
       <Card isLarge>
         <CopyableRow label={t('signIn.deviceId')} value={deviceId} />
         <View aria-hidden style={styles.qrCode}>
-          <QRCode
-            value={deviceId}
-            size={160}
-            quietZone={spacing.md}
-            color={QR_COLORS.foreground}
-            backgroundColor={QR_COLORS.background}
-          />
+          <QrCode value={deviceId} size={160} />
         </View>
       </Card>
     </SignInLayout>

@@ -83,7 +83,11 @@ export function SignInLayout({
           <Wordmark />
         )}
       </Row>
-      <Row role="progressbar" aria-label={t('signIn.step', { stepNumber })}>
+      <Row
+        accessible
+        role="progressbar"
+        aria-label={t('signIn.step', { stepNumber })}
+      >
         {STEP_NUMBERS.map((number) => {
           const backgroundColor =
             number <= stepNumber ? palette.accent : palette.divider;
