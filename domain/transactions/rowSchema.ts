@@ -13,14 +13,14 @@ import {
 
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-export const operatorRowSchema = v.object({
+const rowFieldsSchema = v.object({
   reference: nameSchema,
   account: nameSchema,
   direction: v.picklist(DIRECTIONS, 'directionInvalid'),
   transfer: v.boolean('required'),
   amount: v.pipe(
     v.string('amountNotNumeric'),
-    v.regex(/^[1-9]\d{0,11}$/, 'amountNotWhole')
+    v.regex(/^(0|[1-9]\d{0,11})$/, 'amountNotWhole')
   ),
   commission: v.optional(
     v.pipe(
@@ -40,6 +40,18 @@ export const operatorRowSchema = v.object({
     CURRENCY
   ),
 });
+
+// Orange lists failed operations of 0 francs.
+export const operatorRowSchema = v.pipe(
+  rowFieldsSchema,
+  v.forward(
+    v.check(
+      ({ amount, status }) => amount !== '0' || status === 'failed',
+      'amountNotPositive'
+    ),
+    ['amount']
+  )
+);
 
 export type CheckedRow = v.InferOutput<typeof operatorRowSchema>;
 

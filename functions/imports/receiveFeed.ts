@@ -10,7 +10,8 @@ import { recordCoverage } from './recordCoverage';
 const EXPECTATIONS: Record<string, string> = {
   tooManyRowsInCall: `must have at most ${MAX_IMPORT_CALL_ROW_COUNT} elements`,
   amountNotNumeric: 'must be a string of digits',
-  amountNotWhole: 'must be a positive whole number of at most 12 digits',
+  amountNotWhole: 'must be a whole number of at most 12 digits',
+  amountNotPositive: 'must be greater than 0 unless status is "failed"',
   commissionInvalid: 'must be a string with two decimals',
   directionInvalid: 'must be "send" or "receive"',
   statusInvalid: 'must be "succeeded", "failed" or "pending"',

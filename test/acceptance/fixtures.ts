@@ -13,8 +13,10 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  network: async ({ serverContext }, provide) =>
-    provide(await createTestNetwork(serverContext)),
+  networkOptions: [{}, { option: true }],
+
+  network: async ({ serverContext, networkOptions }, provide) =>
+    provide(await createTestNetwork(serverContext, networkOptions)),
 
   /** Fails the test on any uncaught error in any of its pages. */
   context: async ({ context }, provide) => {

@@ -3,6 +3,7 @@
 import {
   getButton,
   getByTestId,
+  getCheckbox,
   getDialog,
   getField,
   getText,
@@ -68,7 +69,7 @@ async function tourMovementForm(tour) {
   await capture('movement-form-offline');
   await closeTopmost(tour);
   await capture('movements-offline');
-  await getButton(page, texts.movements.filters.flagged).click();
+  await getCheckbox(page, texts.movements.filters.flagged).click();
   await capture('movements-error');
   await page.context().setOffline(false);
   await getText(page, texts.common.offline).waitFor({ state: 'detached' });
@@ -110,7 +111,7 @@ export async function tourAgent(tour, agent) {
   await captureDetail(tour, validated, 'transaction');
   await openTab(page, texts.movements.title);
   await capture('movements-pending');
-  await getButton(page, texts.movements.filters.validated).click();
+  await getCheckbox(page, texts.movements.filters.validated).click();
   await capture('movements-validated');
   await captureDetail(tour, getByTestId(page, 'movement'), 'movement');
   await tourMovementForm(tour);

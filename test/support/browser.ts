@@ -9,6 +9,10 @@ export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getCheckbox(scope, name) {
+  return scope.getByRole('checkbox', { name });
+}
+
 /** Screens under the current one stay mounted, so this skips hidden matches. */
 export function getText(scope, text) {
   return scope.getByText(text).filter({ visible: true });
@@ -79,4 +83,24 @@ export async function waitUntilLoaded(page) {
     await spinner.first().waitFor({ state: 'detached' });
     await page.waitForTimeout(300);
   } while (await spinner.count());
+}
+
+/** Lists what the app has asked of the stand-in phone. */
+export async function listDeviceEvents(page, type) {
+  const events = await page.evaluate(() => window.deviceEvents);
+  return events
+    .filter((event) => event.type === type)
+    .map(({ detail }) => detail);
+}
+
+export function setSwitch(page, name, value) {
+  return page.evaluate(
+    (entry) => localStorage.setItem(...entry),
+    [`switch.${name}`, value]
+  );
+}
+
+export async function confirmDialog(page, label) {
+  await getButton(getDialog(page), label).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
