@@ -64,7 +64,7 @@ export function Table<T extends { id: string }>({
   rows,
   footer,
 }: TableProps<T>): ReactElement {
-  const divider = { borderColor: usePalette().raised };
+  const divider = { borderColor: usePalette().divider };
   const minWidth = columns.reduce(
     (width, { weight = 1 }) => width + weight * MIN_WIDTH_PER_WEIGHT,
     0

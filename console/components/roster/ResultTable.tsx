@@ -50,7 +50,7 @@ export function ResultTable({
         const times = member.affiliations.map(({ openedAt }) =>
           formatInstant(new Date(openedAt))
         );
-        return joinParts(...new Set(times)) || null;
+        return [...new Set(times)].join('\n') || null;
       },
     },
     ...FIGURES.map((figure): Column<RosterResult> => ({

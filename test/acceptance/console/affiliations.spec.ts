@@ -1,0 +1,51 @@
+import {
+  chooseOption,
+  expect,
+  getButton,
+  getByTestId,
+  getDialog,
+  test,
+} from '../fixtures';
+import { confirmDialog, fillFields, getRow, openLink } from './support';
+
+async function openAffiliation(page) {
+  await openLink(page, 'Affiliations');
+  await openLink(page, 'Mariama Diallo · Orange Money');
+}
+
+test('moving a SIM states both debts before it changes them', async ({
+  network,
+  openConsole,
+}) => {
+  await network.addAffiliation(await network.addAgent('Fanta Keïta'));
+  const page = await openConsole(network.administrator);
+  await openAffiliation(page);
+  await getButton(page, 'Move').click();
+  await chooseOption(page, 'Agent', 'Fanta Keïta');
+  await chooseOption(page, 'Affiliation', 'Orange Money');
+  await expect(getDialog(page)).toContainText(
+    'Fanta Keïta: cash debt goes from 2,000,000 to 5,000,000'
+  );
+  await confirmDialog(page, 'Move');
+  await expect(getByTestId(page, 'statistic').first()).toContainText(
+    '−1,000,000'
+  );
+});
+
+test('a change of terms appears in the filtered audit log', async ({
+  network,
+  openConsole,
+}) => {
+  const page = await openConsole(network.administrator);
+  await openAffiliation(page);
+  await getButton(page, 'Edit terms').click();
+  await fillFields(page, { 'Commission share': '72,5' });
+  await confirmDialog(page, 'Save');
+  await openLink(page, 'Audit log');
+  await chooseOption(page, 'Person', 'Hawa Bangoura');
+  await chooseOption(page, 'Action', 'Terms changed');
+  await expect(getRow(page, 'Hawa Bangoura')).toContainText(
+    'Commission share: 80% → 72.5%'
+  );
+  await expect(page.getByRole('row')).toHaveCount(2);
+});
