@@ -27,7 +27,7 @@ async function resolvePort(): Promise<number> {
 
 runWithCleanup(async (registerCleanup) => {
   const port = await resolvePort();
-  const stack = await startStack(registerCleanup, port + 1);
+  const stack = await startStack(registerCleanup, { firstPort: port + 1 });
   console.log('Creating the sample network…');
   const logins = await runWithoutTriggers(stack, () =>
     createSampleNetworks(createEmulatorContext(stack))

@@ -111,13 +111,17 @@ async function writeEmulatorConfig(
   watchFile(rulesFile, copyRules);
 }
 
-/**
- * Starts the emulators and the inbox on loopback, and rebuilds the functions on
- * change. Ports count up from `firstPort` where free, and are random without it.
- */
+interface StackOptions {
+  /** Ports count up from it where free, and are random without it. */
+  firstPort?: number;
+  /** The functions' entry point, relative to the repository's root. */
+  functionsEntry?: string;
+}
+
+/** Starts the emulators and the inbox on loopback, and rebuilds the functions on change. */
 export async function startStack(
   registerCleanup: RegisterCleanup,
-  firstPort?: number
+  { firstPort, functionsEntry = 'dev/functions.ts' }: StackOptions = {}
 ): Promise<StackDescription> {
   assertPrerequisites();
   console.log('Starting the Firebase emulators…');
@@ -140,7 +144,7 @@ export async function startStack(
 
   const functionsDirectory = path.join(directory, 'functions');
   const bundler = await esbuild.context(
-    await prepareFunctionsBuild('dev/functions.ts', functionsDirectory)
+    await prepareFunctionsBuild(functionsEntry, functionsDirectory)
   );
   registerCleanup(() => bundler.dispose());
   await bundler.rebuild();

@@ -3,8 +3,6 @@ import type { InlineConfig } from 'vite';
 
 // React Native libraries ship their own browser builds as `.web.js` files.
 const EXTENSIONS = ['.web.js', '.js', '.mjs', '.ts', '.tsx', '.json'];
-// react-native-qrcode-svg ships JSX in `.js` files.
-const MODULE_TYPES = { '.js': 'jsx' } as const;
 
 /** The Vite configuration that renders React Native code in a browser. */
 export function createBrowserConfig(
@@ -24,13 +22,11 @@ export function createBrowserConfig(
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
-        moduleTypes: MODULE_TYPES,
       },
     },
     build: {
       emptyOutDir: true,
       chunkSizeWarningLimit: 3_000,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
     },
   };
 }
