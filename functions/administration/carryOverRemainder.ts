@@ -24,16 +24,13 @@ async function findOpenSuccessor<Name extends 'affiliations' | 'sims'>(
   ledger: Ledger,
   collection: Name,
   id: string
-): Promise<Collections[Name]> {
+): Promise<Collections[Name] | undefined> {
   const reference = context.database.getReference(
     collection,
     getSuccessorId(id)
   );
   const successor = (await ledger.transaction.get(reference)).data();
-  if (successor === undefined) {
-    throw new Refusal('noSuccessor', `${collection}/${id} was not moved`);
-  }
-  return successor.closed
+  return successor?.closed
     ? findOpenSuccessor(context, ledger, collection, successor.id)
     : successor;
 }
@@ -57,9 +54,11 @@ async function transferRemainder(
 
   for (const sim of listClosedSimsWithStock(affiliation)) {
     const successor = await findOpenSuccessor(context, source, 'sims', sim.id);
-    const transfer = await readTransfer(successor.affiliationId);
-    transferStock(transfer, sim, { kind: 'movement', simId: successor.id });
-    transferStockDebt(transfer, sim, successor.id);
+    if (successor !== undefined) {
+      const transfer = await readTransfer(successor.affiliationId);
+      transferStock(transfer, sim, { kind: 'movement', simId: successor.id });
+      transferStockDebt(transfer, sim, successor.id);
+    }
   }
   if (affiliation.closed) {
     const successor = await findOpenSuccessor(
@@ -68,7 +67,9 @@ async function transferRemainder(
       'affiliations',
       affiliation.id
     );
-    transferDebtAndSavings(await readTransfer(successor.id), 'movement');
+    if (successor !== undefined) {
+      transferDebtAndSavings(await readTransfer(successor.id), 'movement');
+    }
   }
   ledgers.delete(affiliation.id);
   ledgers.forEach((target) => target.flush());
@@ -85,18 +86,23 @@ export function carryOverRemainder(
     actor,
     affiliationId,
     async (ledger) => {
-      if (hasRemainder(ledger.affiliation)) {
-        const before = ledger.affiliation;
-        await transferRemainder(context, actor, ledger);
-        const { cashDebt, savings, uvStock } = ledger.affiliation;
-        auditAffiliation(context, ledger, {
-          actor,
-          action: 'affiliation.carryOverRemainder',
-          details: {
-            ...describeChanges(before, { cashDebt, savings, uvStock }),
-          },
-        });
+      const before = ledger.affiliation;
+      if (!hasRemainder(before)) {
+        return;
       }
+      await transferRemainder(context, actor, ledger);
+      if (ledger.affiliation === before) {
+        throw new Refusal(
+          'noSuccessor',
+          `The remainder of affiliation ${affiliationId} is on records that were not moved`
+        );
+      }
+      const { cashDebt, savings, uvStock } = ledger.affiliation;
+      auditAffiliation(context, ledger, {
+        actor,
+        action: 'affiliation.carryOverRemainder',
+        details: { ...describeChanges(before, { cashDebt, savings, uvStock }) },
+      });
     }
   );
 }

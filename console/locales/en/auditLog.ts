@@ -27,6 +27,8 @@ export const auditLog = {
     operatorName: 'Operator',
     msisdnMasked: 'SIM',
     type: 'Type',
+    reference: 'Reference',
+    assigneeName: 'Assigned to',
     amount: 'Amount',
     cashDebt: 'Cash debt',
     savings: 'Savings',

@@ -27,6 +27,8 @@ export const auditLog = {
     operatorName: 'Opérateur',
     msisdnMasked: 'SIM',
     type: 'Type',
+    reference: 'Référence',
+    assigneeName: 'Attribué à',
     amount: 'Montant',
     cashDebt: 'Dette espèces',
     savings: 'Épargne',

@@ -1,3 +1,4 @@
+import { verifyNetwork } from '../../../functions/verification/verifyNetwork';
 import { createSecondInstance, createTestNetwork } from '../../support/network';
 import {
   administer,
@@ -80,6 +81,20 @@ describe('moving an agent', () => {
       ['-9', '5'],
       ['2000000', '3000000'],
     ]);
+  });
+
+  test('passes the ledger verification', async () => {
+    await network.addValidatedMovement({
+      by: network.manager,
+      type: 'periodCommission',
+      amount: '1237',
+      commissionMonth: '2025-01',
+    });
+    await moveAgent();
+    expect(await verifyNetwork(network.context, network.workspace.id)).toEqual({
+      affiliationCount: 2,
+      differences: [],
+    });
   });
 
   test('hands the number over with no gap and no overlap', async () => {
@@ -179,6 +194,32 @@ describe('moving a SIM', () => {
       cashDebt: '2900000',
       savings: '0',
     });
+  });
+
+  test('a late operator row reaches the SIM after its first affiliation closed', async () => {
+    await moveSim();
+    await network.addValidatedMovement({
+      type: 'cashAdvance',
+      amount: '1000000',
+    });
+    await network.addValidatedMovement({
+      type: 'savingsPayout',
+      amount: '50000',
+    });
+    await administer(network, 'closeAffiliation', {
+      affiliationId: network.affiliation.id,
+    });
+    await postSend(network, SEND);
+    await carryOverRemainder();
+    expect(await network.getFigures(target)).toMatchObject({
+      uvStock: '2900000',
+    });
+    expect(await network.getFigures()).toEqual({
+      uvStock: '0',
+      cashDebt: '99280',
+      savings: '80',
+    });
+    await expectRefusal(carryOverRemainder(), 'noSuccessor');
   });
 
   test('a late operator row reaches a SIM that came back', async () => {
