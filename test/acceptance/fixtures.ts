@@ -1,11 +1,17 @@
 import { test as base, expect } from '@playwright/test';
 import { createEmulatorContext } from '../../dev/stack/emulatorContext';
-import { signIn } from '../support/browser';
+import { listTextsByPosition, signIn } from '../support/browser';
 import { createTestNetwork } from '../support/network';
 import { getTestStack } from '../support/testStack';
 
 export * from '../support/browser';
 export { expect };
+
+export function expectItems(items, patterns) {
+  return expect
+    .poll(() => listTextsByPosition(items))
+    .toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
+}
 
 export const test = base.extend({
   serverContext: [

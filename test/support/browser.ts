@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { getTestStack } from './testStack';
 
 export async function readLatestCode({ address }) {
@@ -103,4 +104,24 @@ export function setSwitch(page, name, value) {
 export async function confirmDialog(page, label) {
   await getButton(getDialog(page), label).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+export async function readDownload(page, button) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button.click(),
+  ]);
+  return readFile(await download.path());
+}
+
+/** Lists texts from top to bottom. A recycling list does not keep that order in the DOM. */
+export function listTextsByPosition(items) {
+  return items.evaluateAll((elements) =>
+    elements
+      .sort(
+        (left, right) =>
+          left.getBoundingClientRect().top - right.getBoundingClientRect().top
+      )
+      .map((element) => element.textContent)
+  );
 }

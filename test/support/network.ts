@@ -6,7 +6,9 @@ import {
   createEmulatorContext,
   withClock,
 } from '../../dev/stack/emulatorContext';
+import { buildLiveSessionsQuery } from '../../domain/queries/members';
 import { validateMovement } from '../../functions/movements/validateMovement';
+import { signOut } from '../../functions/signIn/signOut';
 import { getTestStack } from './testStack';
 
 export const OPENED_AT = '2025-01-01T06:00:00.000Z';
@@ -118,6 +120,14 @@ export async function createTestNetwork(
         displayName,
         posId: agentPosId,
       });
+    },
+
+    async revokeSessions({ userId }) {
+      for (const session of await context.database.listRecords(
+        buildLiveSessionsQuery(userId, new Date())
+      )) {
+        await signOut(context, session);
+      }
     },
 
     importRows(rows, accounts = []) {

@@ -49,6 +49,8 @@ export const errorTexts = {
     tooManyComments: 'A ticket holds at most 200 comments.',
     assigneeOutOfScope:
       'This member has no access to the ticket’s point of sale.',
+    commissionMonthOutOfRange:
+      'This month is before the affiliation was opened, or has not started.',
   },
   validation: {
     invalid: 'This value is not valid.',

@@ -17,7 +17,8 @@ export const transactionsTexts = {
     anomalies: {
       unmatchedSupply: 'No top-up matches this supply',
       unmatchedReturn: 'No UV return matches this transfer',
-      conflictingRow: 'Already loaded with another amount or status',
+      conflictingRow:
+        'Already loaded with another amount, commission or status',
     },
     notInBooks: 'It is not in the balances until you settle it.',
     managerSettles: 'It is not in the balances until a manager settles it.',

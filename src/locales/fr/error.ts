@@ -49,6 +49,8 @@ export const errorTexts = {
       'Position introuvable : rien n’a été enregistré. Activez la localisation et placez-vous dehors.',
     tooManyComments: 'Un ticket contient 200 commentaires au plus.',
     assigneeOutOfScope: 'Ce membre n’a pas accès au point de vente du ticket.',
+    commissionMonthOutOfRange:
+      'Ce mois précède l’ouverture de l’affiliation, ou n’a pas commencé.',
   },
   validation: {
     invalid: 'Cette valeur n’est pas valide.',

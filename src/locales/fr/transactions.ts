@@ -18,7 +18,8 @@ export const transactionsTexts = {
     anomalies: {
       unmatchedSupply: 'Aucune recharge ne correspond à cet approvisionnement',
       unmatchedReturn: 'Aucun retour d’UV ne correspond à ce transfert',
-      conflictingRow: 'Déjà chargée avec un autre montant ou statut',
+      conflictingRow:
+        'Déjà chargée avec un autre montant, une autre commission ou un autre statut',
     },
     notInBooks:
       'Elle n’entre pas dans les soldes tant que vous ne l’avez pas traitée.',

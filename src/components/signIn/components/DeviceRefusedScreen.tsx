@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QR_COLORS, spacing } from '../../../App.styles';
 import { Card, CopyableRow } from '../../common';
 import { useSubmission } from '../hooks/useSubmission';
 import { QrCode } from './QrCode';
