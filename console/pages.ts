@@ -4,9 +4,14 @@ import { AffiliationPage, AffiliationsPage } from './components/affiliations';
 import { AuditLogPage } from './components/auditLog';
 import { BranchesPage, PointsOfSalePage } from './components/branches';
 import { DevicesPage } from './components/devices';
+import { FeedPage } from './components/feed';
+import { ImportsPage } from './components/imports';
 import { MemberPage, MembersPage } from './components/members';
+import { MonthEndPage } from './components/monthEnd';
 import { ProfilePage } from './components/profile';
 import { RosterPage } from './components/roster';
+import { TargetsPage } from './components/targets';
+import { VerificationPage } from './components/verification';
 import type { PageName, PageProps } from './types/navigation';
 
 export const SECTIONS = ['network', 'books', 'oversight'] as const;
@@ -52,6 +57,32 @@ export const PAGES: PageDefinition[] = [
     menu: { section: 'books', icon: 'sim-outline' },
   },
   { name: 'affiliation', Component: AffiliationPage, parent: 'affiliations' },
+  {
+    name: 'imports',
+    Component: ImportsPage,
+    menu: { section: 'books', icon: 'file-upload-outline' },
+  },
+  {
+    name: 'feed',
+    Component: FeedPage,
+    menu: { section: 'books', icon: 'access-point' },
+  },
+  {
+    name: 'monthEnd',
+    Component: MonthEndPage,
+    menu: { section: 'books', icon: 'calendar-check-outline' },
+  },
+  {
+    name: 'targets',
+    Component: TargetsPage,
+    menu: { section: 'oversight', icon: 'bullseye-arrow' },
+    needsFieldModule: true,
+  },
+  {
+    name: 'verification',
+    Component: VerificationPage,
+    menu: { section: 'oversight', icon: 'scale-balance' },
+  },
   {
     name: 'auditLog',
     Component: AuditLogPage,

@@ -1,8 +1,7 @@
 import { copyFile, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import * as esbuild from 'esbuild';
-import * as vite from 'vite';
-import { createBrowserConfig } from './lib/browserBuild';
+import { createBrowserConfig, importVite } from './lib/browserBuild';
 import { prepareFunctionsBuild } from './lib/functionsBuild';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from './lib/paths';
 import { runMain } from './lib/runMain';
@@ -26,17 +25,16 @@ async function buildFunctions(): Promise<void> {
 }
 
 async function buildConsole(): Promise<void> {
+  const vite = await importVite();
   await vite.build(
-    vite.mergeConfig(
-      createBrowserConfig(path.join(ROOT_DIRECTORY, 'console'), false),
-      {
-        base: './',
-        envDir: ROOT_DIRECTORY,
-        // The phone's settings share the file, and must stay out of the page.
-        envPrefix: 'GUINZE_FIREBASE_',
-        build: { outDir: path.join(BUILD_DIRECTORY, 'console') },
-      }
-    )
+    await createBrowserConfig(false, {
+      root: path.join(ROOT_DIRECTORY, 'console'),
+      base: './',
+      envDir: ROOT_DIRECTORY,
+      // The phone's settings share the file, and must stay out of the page.
+      envPrefix: 'GUINZE_FIREBASE_',
+      build: { outDir: path.join(BUILD_DIRECTORY, 'console') },
+    })
   );
 }
 

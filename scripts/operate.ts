@@ -6,6 +6,7 @@ import { createWorkspaceCommand } from './operate/createWorkspace';
 import { explainError } from './operate/explainError';
 import { recoverAdministratorCommand } from './operate/recoverAdministrator';
 import { setFieldModuleCommand } from './operate/setFieldModule';
+import { verifyCommand } from './operate/verify';
 
 const ENVIRONMENT_HELP = `
 Commands use Google's Application Default Credentials. Those that set a password
@@ -17,7 +18,8 @@ const program = new Command('operate')
   .addCommand(createWorkspaceCommand)
   .addCommand(authoriseDeviceCommand)
   .addCommand(recoverAdministratorCommand)
-  .addCommand(setFieldModuleCommand);
+  .addCommand(setFieldModuleCommand)
+  .addCommand(verifyCommand);
 
 runMain(() =>
   program.parseAsync().catch((error: unknown) => {

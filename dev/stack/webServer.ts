@@ -1,7 +1,10 @@
 import path from 'node:path';
 import getPort from 'get-port';
-import * as vite from 'vite';
-import { createBrowserConfig } from '../../scripts/lib/browserBuild';
+import type { InlineConfig, Plugin } from 'vite';
+import {
+  createBrowserConfig,
+  importVite,
+} from '../../scripts/lib/browserBuild';
 import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
 import type { RegisterCleanup } from './cleanup';
 import { getStackDirectory, HOST } from './startStack';
@@ -18,8 +21,9 @@ function pickAddresses(stack: StackDescription): StackAddresses {
 function createWebConfig(
   stack: StackDescription,
   isDevelopment: boolean
-): vite.InlineConfig {
-  return vite.mergeConfig(createBrowserConfig(WEB_ROOT, isDevelopment), {
+): Promise<InlineConfig> {
+  return createBrowserConfig(isDevelopment, {
+    root: WEB_ROOT,
     appType: 'mpa',
     define: { __STACK_ADDRESSES__: JSON.stringify(pickAddresses(stack)) },
     server: {
@@ -43,7 +47,7 @@ export async function startDevelopmentServer(
   port: number,
   registerCleanup: RegisterCleanup
 ): Promise<void> {
-  const stackEndpoint: vite.Plugin = {
+  const stackEndpoint: Plugin = {
     name: 'stack-endpoint',
     configureServer({ middlewares }) {
       middlewares.use('/dev/stack.json', (_request, response) => {
@@ -52,8 +56,9 @@ export async function startDevelopmentServer(
       });
     },
   };
+  const vite = await importVite();
   const server = await vite.createServer(
-    vite.mergeConfig(createWebConfig(stack, true), {
+    vite.mergeConfig(await createWebConfig(stack, true), {
       plugins: [stackEndpoint],
       server: { port },
     })
@@ -69,7 +74,8 @@ export async function startPreviewServer(
   { isWatching = false } = {}
 ): Promise<string> {
   const port = await getPort({ host: HOST });
-  const config = vite.mergeConfig(createWebConfig(stack, false), {
+  const vite = await importVite();
+  const config = vite.mergeConfig(await createWebConfig(stack, false), {
     preview: { port },
     build: { watch: isWatching ? {} : null },
   });

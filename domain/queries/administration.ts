@@ -178,20 +178,6 @@ export function buildDependantsQuery<Name extends keyof OwnerFields>(
   return { collection, filters: [[field, '==', owner.id]] };
 }
 
-/** Lists every SIM, past or present, that has one of `accounts`. */
-export function buildAccountHoldersQuery(
-  network: Network,
-  accounts: string[]
-): QuerySpec<'simNumbers'> {
-  return {
-    collection: 'simNumbers',
-    filters: [
-      buildNetworkFilter(network),
-      ['accounts', 'array-contains-any', accounts],
-    ],
-  };
-}
-
 export function buildAnyPendingMovementQuery(
   affiliationId: string
 ): QuerySpec<'movements'> {

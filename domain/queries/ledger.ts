@@ -3,6 +3,7 @@ import type { Figure, LineKind } from '../records';
 import type { PosScope, Principal } from '../scope';
 import {
   buildOptionalFilters,
+  buildPosFilters,
   buildScopeFilters,
   type PagedQuerySpec,
   type QuerySpec,
@@ -11,21 +12,23 @@ import {
 const LINE_PAGE_SIZE = 20;
 
 export interface LineSelection {
-  affiliationId: string;
+  affiliation: PosScope & { id: string };
   month: Month;
   figure: Figure;
   kind: LineKind | null;
 }
 
-export function buildLinesQuery(
-  principal: Principal,
-  { affiliationId, month, figure, kind }: LineSelection
-): QuerySpec<'balanceLines'> {
+export function buildLinesQuery({
+  affiliation,
+  month,
+  figure,
+  kind,
+}: LineSelection): QuerySpec<'balanceLines'> {
   return {
     collection: 'balanceLines',
     filters: [
-      ...buildScopeFilters(principal),
-      ['affiliationId', '==', affiliationId],
+      ...buildPosFilters(affiliation),
+      ['affiliationId', '==', affiliation.id],
       ['month', '==', month],
       ['figure', '==', figure],
       ...buildOptionalFilters('kind', kind),
@@ -34,11 +37,10 @@ export function buildLinesQuery(
 }
 
 export function buildLinePageQuery(
-  principal: Principal,
   selection: LineSelection
 ): PagedQuerySpec<'balanceLines'> {
   return {
-    ...buildLinesQuery(principal, selection),
+    ...buildLinesQuery(selection),
     orderBy: ['at', 'desc'],
     limit: LINE_PAGE_SIZE,
   };
@@ -49,12 +51,7 @@ export function buildMovementLinesQuery(
 ): QuerySpec<'balanceLines'> {
   return {
     collection: 'balanceLines',
-    filters: [
-      ['networkId', '==', movement.networkId],
-      ['branchId', '==', movement.branchId],
-      ['posId', '==', movement.posId],
-      ['movementId', '==', movement.id],
-    ],
+    filters: [...buildPosFilters(movement), ['movementId', '==', movement.id]],
   };
 }
 

@@ -27,21 +27,6 @@ export function buildActiveMembersQuery(
   };
 }
 
-export function buildPointOfSaleSearchQuery(
-  principal: Principal,
-  searchText: string
-): PagedQuerySpec<'pointsOfSale'> {
-  return {
-    collection: 'pointsOfSale',
-    filters: [
-      ...buildScopeFilters(principal),
-      ...buildSearchFilters(searchText),
-    ],
-    orderBy: ['name', 'asc'],
-    limit: MEMBER_PAGE_SIZE,
-  };
-}
-
 export function buildLiveSessionsQuery(
   userId: string,
   now: Date

@@ -1,6 +1,6 @@
 import type { TimeRange } from '../calendar';
 import type { CollectionName, Collections } from '../records';
-import { SCOPE_FIELDS, type Principal } from '../scope';
+import { SCOPE_FIELDS, type PosScope, type Principal } from '../scope';
 import { toSearchTerm } from '../search';
 
 export type FieldName<Name extends CollectionName> = keyof Collections[Name] &
@@ -55,6 +55,19 @@ export function buildScopeFilters(
     '==',
     principal[field],
   ]);
+}
+
+/** Satisfies the rules for every role, so that one index serves them all. */
+export function buildPosFilters({
+  networkId,
+  branchId,
+  posId,
+}: PosScope): Filter<keyof PosScope>[] {
+  return [
+    ['networkId', '==', networkId],
+    ['branchId', '==', branchId],
+    ['posId', '==', posId],
+  ];
 }
 
 export function buildOptionalFilters<Field extends string>(

@@ -5,7 +5,7 @@ import {
 } from '../../domain/administration/affiliationSchemas';
 import { listOpenSims } from '../../domain/ledger/balances';
 import { maskPhoneNumber, normalizeAccount } from '../../domain/phoneNumber';
-import { buildAccountHoldersQuery } from '../../domain/queries/administration';
+import { buildAccountHoldingsQuery } from '../../domain/queries/transactions';
 import type { Actor, Affiliation, SimNumber } from '../../domain/records';
 import { createFieldRefusal } from '../../domain/validation';
 import type { ServerContext } from '../context';
@@ -35,7 +35,7 @@ export async function assertAccountsAvailable(
   const claimedAccounts: string[] = [];
   for (const { sim, startsAt, path } of claims) {
     const holders = await database.listRecords(
-      buildAccountHoldersQuery(actor, listAccounts(sim)),
+      buildAccountHoldingsQuery(actor.networkId, listAccounts(sim)),
       transaction
     );
     const heldAccounts = holders

@@ -10,7 +10,7 @@ import {
   buildEarlierTotalsQuery,
   buildLinesQuery,
 } from '../../domain/queries/ledger';
-import type { Affiliation, Figure } from '../../domain/records';
+import { FIGURES, type Affiliation, type Figure } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import type { Principal } from '../../domain/scope';
 import type { Backend } from '../types/backend';
@@ -28,14 +28,14 @@ async function readBreakdown(
   principal: Principal,
   { affiliation, month, figure }: BreakdownRequest
 ): Promise<Breakdown> {
-  const affiliationId = affiliation.id;
   async function sumTotalsBefore(firstExcluded: Month): Promise<Amount> {
     const spec = buildEarlierTotalsQuery(
-      affiliationId,
+      affiliation.id,
       firstExcluded,
       principal
     );
-    return (await backend.sumRecords(spec, [figure]))[figure];
+    // Summing all three figures lets them share one index.
+    return (await backend.sumRecords(spec, FIGURES))[figure];
   }
   // No line is dated after the last change, so the phone's clock is not needed.
   const isLatestMonth =
@@ -45,12 +45,7 @@ async function readBreakdown(
     sumTotalsBefore(month),
     isLatestMonth ? affiliation[figure] : sumTotalsBefore(addMonths(month, 1)),
     ...FIGURE_KINDS[figure].map(async (kind) => {
-      const spec = buildLinesQuery(principal, {
-        affiliationId,
-        month,
-        figure,
-        kind,
-      });
+      const spec = buildLinesQuery({ affiliation, month, figure, kind });
       const { amountValue } = await backend.sumRecords(spec, ['amountValue']);
       return { kind, amount: amountValue };
     }),

@@ -1,13 +1,15 @@
-import AxeBuilder from '@axe-core/playwright';
-import { en } from '../../src/locales/en';
 import { tourAgent, tourManager, tourSignIn } from '../screenshots/appTour';
+import { tourConsole } from '../screenshots/consoleTour';
 import { createExtremeNetwork } from '../screenshots/extremeNetwork';
+import { TOUR_TEXTS } from '../screenshots/tourTexts';
+import { listSeriousViolations } from '../support/accessibility';
 import { expect, test, waitUntilLoaded } from './fixtures';
 
 for (const [name, runTour, role, colorScheme] of [
   ['sign-in', tourSignIn, 'agent', 'dark'],
   ['an agent’s', tourAgent, 'agent', 'dark'],
   ['a manager’s', tourManager, 'manager', 'light'],
+  ['the console’s', tourConsole, 'administrator', 'light'],
 ]) {
   test(`axe finds nothing serious on ${name} screens`, async ({
     page,
@@ -18,17 +20,13 @@ for (const [name, runTour, role, colorScheme] of [
     const findings = [];
     async function capture(screenName) {
       await waitUntilLoaded(page);
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .analyze();
-      for (const { id, impact, nodes } of violations) {
-        if (impact === 'serious' || impact === 'critical') {
-          findings.push(`${screenName}: ${id}: ${nodes[0].html}`);
-        }
-      }
+      const violations = await listSeriousViolations(page);
+      findings.push(
+        ...violations.map((violation) => `${screenName}: ${violation}`)
+      );
     }
     await page.emulateMedia({ colorScheme });
-    await runTour({ page, texts: en, capture }, network[role]);
+    await runTour({ page, texts: TOUR_TEXTS.en, capture }, network[role]);
     expect(findings).toEqual([]);
   });
 }

@@ -9,8 +9,6 @@ import {
   runWithoutTriggers,
 } from '../../dev/stack/emulatorContext';
 import { BUILD_DIRECTORY } from '../../scripts/lib/paths';
-import { en } from '../../src/locales/en';
-import { fr } from '../../src/locales/fr';
 import { waitUntilLoaded } from '../support/browser';
 import { getLaunchOptions } from '../support/chromium';
 import { startTestStack } from '../support/startTestStack';
@@ -20,9 +18,9 @@ import {
   tourManager,
   tourSignIn,
 } from './appTour';
+import { tourConsole } from './consoleTour';
 import { createExtremeNetwork } from './extremeNetwork';
-
-const TEXTS = { en, fr };
+import { TOUR_TEXTS } from './tourTexts';
 
 const VARIANTS = [
   {
@@ -76,7 +74,7 @@ async function createTour(
       path: path.join(BUILD_DIRECTORY, 'screenshots', name, fileName),
     });
   }
-  return { page, capture, locale, texts: TEXTS[locale] };
+  return { page, capture, texts: TOUR_TEXTS[locale] };
 }
 
 runWithCleanup(async (registerCleanup) => {
@@ -104,6 +102,7 @@ runWithCleanup(async (registerCleanup) => {
     await tourAgent(tour, members.agent);
     await tourManager(tour, members.manager);
     await tourEmptyWorkspace(tour, logins.at(-1));
+    await tourConsole(tour, members.administrator);
     await tour.page.close();
     console.log(`Wrote build/screenshots/${variant.name}`);
   }

@@ -93,3 +93,16 @@ test('a missing PASSWORD_SECRET is reported before anything is changed', async (
     stderr: expect.stringContaining('PASSWORD_SECRET is not set'),
   });
 });
+
+test('verify names a difference and exits with 1', async () => {
+  const { id } = network.affiliation;
+  await network.context.database
+    .getReference('affiliations', id)
+    .update({ savings: '7' });
+  expect(await runOperate(['verify'], { workspace })).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringContaining(
+      `affiliations/${id} savings is 7, but its lines add up to 50000.`
+    ),
+  });
+});

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Affiliation } from '../../../domain/records';
-import { FormDialog, Notice } from '../../../src/components/common';
+import {
+  FormDialog,
+  Notice,
+  type DismissProps,
+} from '../../../src/components/common';
 import { useConsoleText, useLocalTime, useOperationForm } from '../../hooks';
-import type { DismissProps } from '../common';
 import { OpeningTimeField } from './OpeningTimeField';
 import { EMPTY_SIM, SimFields, toSimPayload } from './SimFields';
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { hasRemainder } from '../../../domain/administration/remainder';
 import type { Affiliation } from '../../../domain/records';
-import { Button } from '../../../src/components/common';
+import { Button, ConfirmButton } from '../../../src/components/common';
 import { useAdministration, useConsoleText, useOpenPage } from '../../hooks';
-import { ConfirmButton } from '../common';
 
 export function AffiliationActions({
   affiliation,

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { buildAffiliationTableQuery } from '../../../domain/queries/administration';
 import { AFFILIATION_PAGE_SIZE } from '../../../domain/queries/affiliations';
 import { useAffiliationSearch } from '../../../src/components/balances';
-import { Hint } from '../../../src/components/common';
+import { DialogButton, Hint } from '../../../src/components/common';
 import { usePagedRecords, useSearchText, useSession } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import { DialogButton, Page } from '../common';
+import { Page } from '../common';
 import { AffiliationTable } from './AffiliationTable';
 import { OpenAffiliationDialog } from './OpenAffiliationDialog';
 

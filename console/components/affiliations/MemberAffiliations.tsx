@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { buildAffiliationTableQuery } from '../../../domain/queries/administration';
+import { DialogButton } from '../../../src/components/common';
 import { usePagedRecords, useSession } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import { DialogButton, Panel } from '../common';
+import { Panel } from '../common';
 import { AffiliationTable } from './AffiliationTable';
 import { OpenAffiliationDialog } from './OpenAffiliationDialog';
 

@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { buildAgentAffiliationsQuery } from '../../../domain/queries/affiliations';
 import type { Affiliation, SimBalance } from '../../../domain/records';
 import {
+  AGENT_SOURCE,
   AppText,
   ErrorNotice,
   FormDialog,
   Notice,
   RecordField,
   SelectField,
+  type DismissProps,
 } from '../../../src/components/common';
 import { useFormatters, useRecords, useSession } from '../../../src/hooks';
 import { useConsoleText, useOperationForm } from '../../hooks';
-import { AGENT_SOURCE, type DismissProps } from '../common';
 
 export interface SimProps {
   affiliation: Affiliation;

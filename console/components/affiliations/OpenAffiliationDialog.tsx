@@ -3,21 +3,17 @@ import { MAX_SIM_COUNT } from '../../../domain/administration/affiliationSchemas
 import { formatPercentage } from '../../../domain/administration/percentage';
 import { BASIS_POINTS } from '../../../domain/ledger/commission';
 import {
+  AGENT_SOURCE,
   Button,
   FormDialog,
   RecordField,
   SectionTitle,
   TextField,
+  type DismissProps,
 } from '../../../src/components/common';
 import { useLanguage } from '../../../src/hooks';
 import { useConsoleText, useLocalTime, useOperationForm } from '../../hooks';
-import {
-  AGENT_SOURCE,
-  AmountTextField,
-  Columns,
-  RemovableRow,
-  type DismissProps,
-} from '../common';
+import { AmountTextField, Columns, RemovableRow } from '../common';
 import { OpeningTimeField } from './OpeningTimeField';
 import { EMPTY_SIM, SimFields, toSimPayload } from './SimFields';
 import { TermsFields, toTermsPayload } from './TermsFields';

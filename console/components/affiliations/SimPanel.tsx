@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { listOpenSims } from '../../../domain/ledger/balances';
 import type { Affiliation, SimBalance } from '../../../domain/records';
-import { EmptyState, Row } from '../../../src/components/common';
-import { useFormatters } from '../../../src/hooks';
-import { useAdministration, useConsoleText } from '../../hooks';
 import {
   ConfirmButton,
   DialogButton,
-  Panel,
-  Table,
-  type Column,
-} from '../common';
+  EmptyState,
+  Row,
+} from '../../../src/components/common';
+import { useFormatters } from '../../../src/hooks';
+import { useAdministration, useConsoleText } from '../../hooks';
+import { Panel, Table, type Column } from '../common';
 import { AddSimDialog } from './AddSimDialog';
 import { ClosurePill } from './ClosurePill';
 import { MoveSimDialog, type SimProps } from './MoveSimDialog';

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Affiliation } from '../../../domain/records';
-import { ChoiceRow, FormDialog } from '../../../src/components/common';
+import {
+  ChoiceRow,
+  FormDialog,
+  type DismissProps,
+} from '../../../src/components/common';
 import { useLanguage } from '../../../src/hooks';
 import { useConsoleText, useLocalTime, useOperationForm } from '../../hooks';
-import { DateTimeField, type DismissProps } from '../common';
+import { DateTimeField } from '../common';
 import { formatTerms, TermsFields, toTermsPayload } from './TermsFields';
 
 export function TermsDialog({

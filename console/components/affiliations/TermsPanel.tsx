@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { findLatestRate } from '../../../domain/administration/rates';
 import type { Affiliation } from '../../../domain/records';
-import { Hint } from '../../../src/components/common';
+import { DialogButton, Hint } from '../../../src/components/common';
 import { useFormatters, useLanguage } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import { Columns, DialogButton, Panel, Statistic } from '../common';
+import { Columns, Panel, Statistic } from '../common';
 import { TermsDialog } from './TermsDialog';
 import { formatTerms, TERM_FIELDS } from './TermsFields';
 

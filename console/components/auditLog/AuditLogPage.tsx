@@ -6,6 +6,7 @@ import type { AuditEntry } from '../../../domain/records';
 import {
   Button,
   FilterChip,
+  PeriodChip,
   RecordFilterChip,
   type Option,
 } from '../../../src/components/common';
@@ -16,9 +17,8 @@ import {
   useSession,
 } from '../../../src/hooks';
 import { useConsoleText, type ConsoleText } from '../../hooks';
-import { MEMBER_SOURCE, Page, RecordTable, type Column } from '../common';
+import { ALL_MEMBERS_SOURCE, Page, RecordTable, type Column } from '../common';
 import { describeDetails } from './describeDetails';
-import { PeriodChip } from './PeriodChip';
 
 function listActionOptions(t: ConsoleText): Option<AuditAction | null>[] {
   const labelsByTarget = t('auditActions', { returnObjects: true });
@@ -76,7 +76,7 @@ export function AuditLogPage(): ReactElement {
     <>
       <RecordFilterChip
         label={t('console:auditLog.person')}
-        source={MEMBER_SOURCE}
+        source={ALL_MEMBERS_SOURCE}
         value={actorId}
         onChange={setActorId}
       />

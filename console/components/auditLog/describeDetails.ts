@@ -2,7 +2,11 @@ import { formatPercentage } from '../../../domain/administration/percentage';
 import { formatSerializedSlots } from '../../../domain/administration/workingHours';
 import type { Language } from '../../../domain/language';
 import { formatAmount } from '../../../domain/money';
-import type { AuditDetails, LineSource } from '../../../domain/records';
+import type {
+  AuditDetails,
+  LineSource,
+  TicketStatus,
+} from '../../../domain/records';
 import type { Role } from '../../../domain/scope';
 import { joinParts } from '../../../src/utils/text';
 import type { ConsoleText } from '../../hooks';
@@ -22,6 +26,8 @@ function formatValue(
   }
   switch (name) {
     case 'amount':
+    case 'volume':
+    case 'commission':
     case 'cashDebt':
     case 'savings':
     case 'uvStock':
@@ -33,6 +39,8 @@ function formatValue(
       return formatPercentage(Number(value), language);
     case 'role':
       return t(`roles.${text as Role}`);
+    case 'ticketStatus':
+      return t(`statuses.${text as TicketStatus}`);
     case 'type':
       return t(`sources.${text as LineSource}`);
     case 'workingHours':

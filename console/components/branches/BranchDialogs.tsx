@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Branch } from '../../../domain/records';
+import { type DismissProps } from '../../../src/components/common';
 import { useConsoleText, useOperationForm } from '../../hooks';
-import type { DismissProps } from '../common';
 import { NameDialog } from './NameDialog';
 
 export function NewBranchDialog({ onDismiss }: DismissProps): ReactElement {

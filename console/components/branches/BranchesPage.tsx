@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { buildBranchPageQuery } from '../../../domain/queries/administration';
 import type { Branch } from '../../../domain/records';
+import { DialogButton } from '../../../src/components/common';
 import { usePagedRecords, useSearchText, useSession } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import { DialogButton, Page, RecordTable, type Column } from '../common';
+import { Page, RecordTable, type Column } from '../common';
 import { NewBranchDialog, RenameBranchDialog } from './BranchDialogs';
 
 export function BranchesPage(): ReactElement {

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FormDialog, TextField } from '../../../src/components/common';
+import {
+  FormDialog,
+  TextField,
+  type DismissProps,
+} from '../../../src/components/common';
 import type { Form } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import type { DismissProps } from '../common';
 
 interface NameDialogProps<Values> extends DismissProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { PointOfSale } from '../../../domain/records';
-import { RecordField } from '../../../src/components/common';
+import { RecordField, type DismissProps } from '../../../src/components/common';
 import { useConsoleText, useOperationForm } from '../../hooks';
-import { BRANCH_SOURCE, type DismissProps } from '../common';
+import { BRANCH_SOURCE } from '../common';
 import { NameDialog } from './NameDialog';
 
 export function NewPointOfSaleDialog({

@@ -1,16 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { buildPointOfSalePageQuery } from '../../../domain/queries/administration';
 import type { PointOfSale } from '../../../domain/records';
-import { RecordFilterChip } from '../../../src/components/common';
+import { DialogButton, RecordFilterChip } from '../../../src/components/common';
 import { usePagedRecords, useSearchText, useSession } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import {
-  BRANCH_SOURCE,
-  DialogButton,
-  Page,
-  RecordTable,
-  type Column,
-} from '../common';
+import { BRANCH_SOURCE, Page, RecordTable, type Column } from '../common';
 import {
   NewPointOfSaleDialog,
   RenamePointOfSaleDialog,

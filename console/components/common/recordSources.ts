@@ -1,10 +1,9 @@
 import {
   buildBranchPageQuery,
   buildMemberPageQuery,
-  buildPointOfSalePageQuery,
 } from '../../../domain/queries/administration';
 import {
-  createMemberSource,
+  MEMBER_SOURCE,
   type RecordSource,
 } from '../../../src/components/common';
 
@@ -14,20 +13,9 @@ export const BRANCH_SOURCE: RecordSource<'branches'> = {
   describeRecord: ({ name }) => ({ label: name }),
 };
 
-export const POINT_OF_SALE_SOURCE: RecordSource<'pointsOfSale'> = {
-  collection: 'pointsOfSale',
-  buildQuery: buildPointOfSalePageQuery,
-  describeRecord: ({ name, branchName }) => ({
-    label: name,
-    description: branchName,
-  }),
-};
-
-export const AGENT_SOURCE = createMemberSource('agent');
-
 /** Includes disabled members, whose devices and history remain. */
-export const MEMBER_SOURCE: RecordSource<'users'> = {
-  ...createMemberSource(null),
+export const ALL_MEMBERS_SOURCE: RecordSource<'users'> = {
+  ...MEMBER_SOURCE,
   buildQuery: (principal, searchText) =>
     buildMemberPageQuery(principal, { searchText, role: null, branchId: null }),
 };

@@ -4,9 +4,9 @@ import {
   FormDialog,
   Notice,
   TextField,
+  type DismissProps,
 } from '../../../src/components/common';
 import { useConsoleText, useOperationForm } from '../../hooks';
-import type { DismissProps } from '../common';
 import type { Device } from './deviceColumns';
 
 interface AuthoriseDeviceDialogProps extends DismissProps {

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { buildDeviceRequestPageQuery } from '../../../domain/queries/administration';
 import type { DeviceRequest } from '../../../domain/records';
-import { Row } from '../../../src/components/common';
+import {
+  ConfirmButton,
+  DialogButton,
+  Row,
+} from '../../../src/components/common';
 import {
   useFormatters,
   useInvalidation,
@@ -10,7 +14,7 @@ import {
   useSession,
 } from '../../../src/hooks';
 import { useAdministration, useConsoleText } from '../../hooks';
-import { ConfirmButton, DialogButton, RecordTable } from '../common';
+import { RecordTable } from '../common';
 import { AuthoriseDeviceDialog } from './AuthoriseDeviceDialog';
 import { buildDeviceColumns } from './deviceColumns';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { buildDevicePageQuery } from '../../../domain/queries/administration';
 import type { AuthorisedDevice } from '../../../domain/records';
-import { Pill } from '../../../src/components/common';
+import { ConfirmButton, Pill } from '../../../src/components/common';
 import { useFormatters, usePagedRecords, useSession } from '../../../src/hooks';
 import { useAdministration, useConsoleText } from '../../hooks';
-import { ConfirmButton, RecordTable } from '../common';
+import { RecordTable } from '../common';
 import { buildDeviceColumns } from './deviceColumns';
 
 function RevokeButton({ device }: { device: AuthorisedDevice }): ReactElement {

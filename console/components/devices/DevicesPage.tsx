@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { RecordFilterChip } from '../../../src/components/common';
 import { useConsoleText } from '../../hooks';
-import { MEMBER_SOURCE, Page, Panel } from '../common';
+import { ALL_MEMBERS_SOURCE, Page, Panel } from '../common';
 import { DeviceRequestTable } from './DeviceRequestTable';
 import { DeviceTable } from './DeviceTable';
 
@@ -21,7 +21,7 @@ export function DevicesPage(): ReactElement {
         actions={
           <RecordFilterChip
             label={t('console:shared.member')}
-            source={MEMBER_SOURCE}
+            source={ALL_MEMBERS_SOURCE}
             value={userId}
             onChange={setUserId}
           />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { User } from '../../../domain/records';
+import { DialogButton } from '../../../src/components/common';
 import { useConsoleText } from '../../hooks';
-import { DialogButton, Panel } from '../common';
+import { Panel } from '../common';
 import { AuthoriseDeviceDialog } from './AuthoriseDeviceDialog';
 import { DeviceTable } from './DeviceTable';
 

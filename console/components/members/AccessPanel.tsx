@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import type { User } from '../../../domain/records';
 import {
   Card,
+  ConfirmButton,
   DetailRow,
+  DialogButton,
   ErrorNotice,
   Pill,
   Row,
 } from '../../../src/components/common';
 import { useScreenQuery, useServices, useSession } from '../../../src/hooks';
 import { useAdministration, useConsoleText } from '../../hooks';
-import { ConfirmButton, DialogButton, Panel } from '../common';
+import { Panel } from '../common';
 import { MemberStatusPill } from './MemberStatusPill';
 import { ResetPasswordDialog } from './ResetPasswordDialog';
 

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import type { User } from '../../../domain/records';
-import { FormDialog, Hint, Notice } from '../../../src/components/common';
+import {
+  FormDialog,
+  Hint,
+  Notice,
+  type DismissProps,
+} from '../../../src/components/common';
 import { useConsoleText, useOperationForm } from '../../hooks';
-import type { DismissProps } from '../common';
 import { AssignmentFields, toAssignment } from './AssignmentFields';
 
 export function AssignMemberDialog({

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import type { User } from '../../../domain/records';
 import { ROLES, type Role } from '../../../domain/scope';
 import {
+  POINT_OF_SALE_SOURCE,
   RecordField,
   SelectField,
   type Option,
 } from '../../../src/components/common';
 import type { Form } from '../../../src/hooks';
 import { useConsoleText, type ConsoleText } from '../../hooks';
-import { BRANCH_SOURCE, Columns, POINT_OF_SALE_SOURCE } from '../common';
+import { BRANCH_SOURCE, Columns } from '../common';
 
 export interface AssignmentValues {
   role: Role;

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { buildContact } from '../../../domain/administration/contact';
 import type { User } from '../../../domain/records';
-import { FormDialog, TextField } from '../../../src/components/common';
+import {
+  FormDialog,
+  TextField,
+  type DismissProps,
+} from '../../../src/components/common';
 import { useConsoleText, useOperationForm } from '../../hooks';
-import type { DismissProps } from '../common';
 
 export function EditMemberDialog({
   user,

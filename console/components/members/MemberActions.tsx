@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { User } from '../../../domain/records';
+import { ConfirmButton, DialogButton } from '../../../src/components/common';
 import { useAdministration, useConsoleText } from '../../hooks';
-import { ConfirmButton, DialogButton } from '../common';
 import { AssignMemberDialog } from './AssignMemberDialog';
 import { EditMemberDialog } from './EditMemberDialog';
 

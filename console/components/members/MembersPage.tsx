@@ -4,6 +4,7 @@ import type { User } from '../../../domain/records';
 import type { Role } from '../../../domain/scope';
 import {
   Button,
+  DialogButton,
   FilterChip,
   RecordFilterChip,
 } from '../../../src/components/common';
@@ -11,7 +12,6 @@ import { usePagedRecords, useSearchText, useSession } from '../../../src/hooks';
 import { useConsoleText, useOpenPage, type ConsoleText } from '../../hooks';
 import {
   BRANCH_SOURCE,
-  DialogButton,
   Page,
   PageLink,
   RecordTable,

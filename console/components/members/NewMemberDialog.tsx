@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { buildContact } from '../../../domain/administration/contact';
 import { createTemporaryPassword } from '../../../domain/administration/temporaryPassword';
-import { FormDialog, TextField } from '../../../src/components/common';
+import {
+  FormDialog,
+  TextField,
+  type DismissProps,
+} from '../../../src/components/common';
 import { useConsoleText, useOpenPage, useOperationForm } from '../../hooks';
-import { Columns, type DismissProps } from '../common';
+import { Columns } from '../common';
 import {
   AssignmentFields,
   toAssignment,

@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { createTemporaryPassword } from '../../../domain/administration/temporaryPassword';
 import type { User } from '../../../domain/records';
-import { AppText, FormDialog } from '../../../src/components/common';
+import {
+  AppText,
+  FormDialog,
+  type DismissProps,
+} from '../../../src/components/common';
 import { useConsoleText, useOperationForm } from '../../hooks';
-import type { DismissProps } from '../common';
 import { TemporaryPasswordDialog } from './TemporaryPasswordDialog';
 
 export function ResetPasswordDialog({

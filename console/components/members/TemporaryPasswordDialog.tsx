@@ -4,10 +4,10 @@ import {
   CopyableRow,
   Dialog,
   Notice,
+  type DismissProps,
 } from '../../../src/components/common';
 import { useRecord, useSession } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import type { DismissProps } from '../common';
 
 interface TemporaryPasswordDialogProps extends DismissProps {
   userId: string;

@@ -11,10 +11,11 @@ import {
   FormDialog,
   Hint,
   SelectField,
+  type DismissProps,
 } from '../../../src/components/common';
 import { useForm, useFormatters } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import { DateTimeField, RemovableRow, type DismissProps } from '../common';
+import { DateTimeField, RemovableRow } from '../common';
 
 const schema = v.object({ slots: workingHoursSchema });
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { WEEKDAYS } from '../../../domain/calendar';
 import { WorkingHoursCard } from '../../../src/components/profile';
+import { DialogButton } from '../../../src/components/common';
 import { useConsoleText } from '../../hooks';
-import { DialogButton, Panel } from '../common';
+import { Panel } from '../common';
 import {
   buildDaySlot,
   WorkingHoursDialog,

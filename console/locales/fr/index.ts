@@ -4,12 +4,17 @@ import { affiliations } from './affiliations';
 import { auditLog } from './auditLog';
 import { branches } from './branches';
 import { devices } from './devices';
+import { feed } from './feed';
+import { imports } from './imports';
 import { member } from './member';
 import { members } from './members';
+import { monthEnd } from './monthEnd';
 import { pointsOfSale } from './pointsOfSale';
 import { profile } from './profile';
 import { roster } from './roster';
 import { shared } from './shared';
+import { targets } from './targets';
+import { verification } from './verification';
 
 export const fr: ConsoleTexts = {
   affiliation,
@@ -17,10 +22,15 @@ export const fr: ConsoleTexts = {
   auditLog,
   branches,
   devices,
+  feed,
+  imports,
   member,
   members,
+  monthEnd,
   pointsOfSale,
   profile,
   roster,
   shared,
+  targets,
+  verification,
 };

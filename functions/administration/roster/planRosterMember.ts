@@ -1,8 +1,6 @@
 import type { NewSim } from '../../../domain/administration/affiliationSchemas';
-import {
-  buildAccountHoldersQuery,
-  buildDependantsQuery,
-} from '../../../domain/queries/administration';
+import { buildDependantsQuery } from '../../../domain/queries/administration';
+import { buildAccountHoldingsQuery } from '../../../domain/queries/transactions';
 import type { Actor, Affiliation, User } from '../../../domain/records';
 import type { RosterMember } from '../../../domain/roster/rosterSchemas';
 import { foldText } from '../../../domain/search';
@@ -38,7 +36,7 @@ async function wasHeldBy(
     return false;
   }
   const holders = await database.listRecords(
-    buildAccountHoldersQuery(actor, [sim.msisdn])
+    buildAccountHoldingsQuery(actor.networkId, [sim.msisdn])
   );
   return holders.some((holder) =>
     affiliations.some(({ id }) => id === holder.affiliationId)

@@ -1,55 +1,66 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 
-interface DialogButtonProps extends Omit<ButtonProps, 'onPress'> {
-  children(closeDialog: () => void): ReactNode;
+export interface DismissProps {
+  onDismiss(): void;
 }
 
-/** A button that opens the dialog for a write. */
+interface DialogButtonProps extends Omit<ButtonProps, 'onPress'> {
+  renderDialog(closeDialog: () => void): ReactNode;
+}
+
+/** Mounts its dialog on each press, so every opening has a new form and requestId. */
 export function DialogButton({
-  children,
+  renderDialog,
   ...buttonProps
 }: DialogButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
-        variant="secondary"
         needsConnection
         {...buttonProps}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && children(() => setIsOpen(false))}
+      {isOpen && renderDialog(() => setIsOpen(false))}
     </>
   );
 }
 
-interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress'> {
-  consequence: string;
+interface ConfirmButtonProps extends Pick<
+  ButtonProps,
+  'label' | 'variant' | 'icon'
+> {
+  /** Both default to `label`. */
+  title?: string;
+  confirmLabel?: string;
+  description: string;
+  isDestructive?: boolean;
   onConfirm(): Promise<unknown>;
 }
 
 export function ConfirmButton({
-  consequence,
-  onConfirm,
-  ...buttonProps
+  label,
+  variant = 'secondary',
+  icon,
+  description,
+  ...dialogProps
 }: ConfirmButtonProps): ReactElement {
-  const { t } = useTranslation();
   return (
-    <DialogButton {...buttonProps}>
-      {(closeDialog) => (
+    <DialogButton
+      {...{ label, variant, icon }}
+      renderDialog={(closeDialog) => (
         <ConfirmDialog
-          title={buttonProps.label}
-          confirmLabel={t('common.confirm')}
-          onConfirm={onConfirm}
+          title={label}
+          confirmLabel={label}
+          {...dialogProps}
           onDismiss={closeDialog}
         >
-          <AppText>{consequence}</AppText>
+          <AppText tone="muted">{description}</AppText>
         </ConfirmDialog>
       )}
-    </DialogButton>
+    />
   );
 }

@@ -17,6 +17,7 @@ export * from './Layout';
 export * from './ListItem';
 export * from './Notice';
 export * from './OptionDialog';
+export * from './PeriodChip';
 export * from './PeriodDialog';
 export * from './Pill';
 export * from './ReasonDialog';

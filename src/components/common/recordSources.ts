@@ -1,7 +1,5 @@
-import {
-  buildActiveMembersQuery,
-  buildPointOfSaleSearchQuery,
-} from '../../../domain/queries/members';
+import { buildPointOfSalePageQuery } from '../../../domain/queries/administration';
+import { buildActiveMembersQuery } from '../../../domain/queries/members';
 import type { PagedQuerySpec } from '../../../domain/queries/querySpec';
 import type { CollectionName, Collections } from '../../../domain/records';
 import type { Principal, Role } from '../../../domain/scope';
@@ -14,7 +12,7 @@ export interface RecordSource<Name extends CollectionName> {
   describeRecord(record: Collections[Name]): Omit<Option, 'value'>;
 }
 
-export function createMemberSource(role: Role | null): RecordSource<'users'> {
+function createMemberSource(role: Role | null): RecordSource<'users'> {
   return {
     collection: 'users',
     buildQuery: (principal, searchText) =>
@@ -31,7 +29,8 @@ export const MEMBER_SOURCE = createMemberSource(null);
 
 export const POINT_OF_SALE_SOURCE: RecordSource<'pointsOfSale'> = {
   collection: 'pointsOfSale',
-  buildQuery: buildPointOfSaleSearchQuery,
+  buildQuery: (principal, searchText) =>
+    buildPointOfSalePageQuery(principal, searchText, principal.branchId),
   describeRecord: ({ name, branchName }) => ({
     label: name,
     description: branchName,

@@ -53,9 +53,14 @@ export function ProfileContent(): ReactElement {
       </QueryView>
       <PreferenceControls />
       <SectionTitle>{t('profile.account')}</SectionTitle>
-      <DialogButton icon="key-outline" label={t('profile.changePassword')}>
-        {(closeDialog) => <PasswordDialog onDismiss={closeDialog} />}
-      </DialogButton>
+      <DialogButton
+        icon="key-outline"
+        label={t('profile.changePassword')}
+        variant="secondary"
+        renderDialog={(closeDialog) => (
+          <PasswordDialog onDismiss={closeDialog} />
+        )}
+      />
       <Button
         variant="secondary"
         icon="logout"

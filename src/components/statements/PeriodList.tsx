@@ -51,15 +51,18 @@ export function PeriodList({
   const listHeader = (
     <Stack gap="xs">
       {header}
-      <DialogButton icon="calendar-range" label={t('periods.custom')}>
-        {(closeDialog) => (
+      <DialogButton
+        icon="calendar-range"
+        label={t('periods.custom')}
+        variant="secondary"
+        renderDialog={(closeDialog) => (
           <PeriodDialog
             schema={statementPeriodSchema}
             onSelect={onOpen}
             onDismiss={closeDialog}
           />
         )}
-      </DialogButton>
+      />
       {customStatements.records?.map(
         ({ id, periodStart: start, periodEnd: end, generatedAt }) => (
           <ListItem

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, getButton, getDialog, getField } from '../fixtures';
+import { listSeriousViolations } from '../../support/accessibility';
+import { expect, getDialog, getField } from '../fixtures';
 
 export function openLink(page, name) {
   return page.getByRole('link', { name, exact: true }).first().click();
@@ -15,16 +15,8 @@ export async function fillFields(page, values) {
   }
 }
 
-/** Presses the dialog's button and waits for the dialog to close. */
-export async function confirmDialog(page, label) {
-  await getButton(getDialog(page), label).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
+export { confirmDialog } from '../../support/browser';
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-  expect.soft(seriousViolations).toEqual([]);
+  expect.soft(await listSeriousViolations(page)).toEqual([]);
 }

@@ -13,7 +13,6 @@ import {
   useInvalidation,
   useLiveRecord,
   usePagedRecords,
-  useSession,
   useToday,
 } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
@@ -39,19 +38,13 @@ function BalanceView({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const { actor } = useSession();
   const { currentMonth } = useToday();
   const invalidateCollections = useInvalidation();
   const [month, setMonth] = useState(currentMonth);
   const [figure, setFigure] = useState<Figure>('cashDebt');
   const [kind, setKind] = useState<LineKind | null>(null);
   const lines = usePagedRecords(
-    buildLinePageQuery(actor, {
-      affiliationId: affiliation.id,
-      month,
-      figure,
-      kind,
-    }),
+    buildLinePageQuery({ affiliation, month, figure, kind }),
     { revision: affiliation.version }
   );
   const months = listMonths(

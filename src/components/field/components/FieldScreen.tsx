@@ -44,9 +44,11 @@ export function FieldScreen(): ReactElement {
       />
     ),
     tasks: isSupervisor(actor) && (
-      <DialogButton variant="primary" icon="plus" label={t('field.createTask')}>
-        {(closeDialog) => <TaskDialog onDismiss={closeDialog} />}
-      </DialogButton>
+      <DialogButton
+        icon="plus"
+        label={t('field.createTask')}
+        renderDialog={(closeDialog) => <TaskDialog onDismiss={closeDialog} />}
+      />
     ),
   };
   const screen = (

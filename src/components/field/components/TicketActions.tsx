@@ -25,11 +25,9 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactElement {
       <ButtonRow>
         {canChangeTicketStatus(actor, ticket) && (
           <DialogButton
-            variant="primary"
             label={t('field.changeStatus')}
             isBusy={setStatus.isPending}
-          >
-            {(closeDialog) => (
+            renderDialog={(closeDialog) => (
               <OptionDialog
                 title={t('field.changeStatus')}
                 options={TICKET_STATUSES.map((value) => ({
@@ -41,11 +39,14 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactElement {
                 onDismiss={closeDialog}
               />
             )}
-          </DialogButton>
+          />
         )}
         {isSupervisor(actor) && (
-          <DialogButton label={t('field.assign')} isBusy={assign.isPending}>
-            {(closeDialog) => (
+          <DialogButton
+            label={t('field.assign')}
+            isBusy={assign.isPending}
+            variant="secondary"
+            renderDialog={(closeDialog) => (
               <RecordPicker
                 title={t('field.assignee')}
                 source={MEMBER_SOURCE}
@@ -56,7 +57,7 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactElement {
                 onDismiss={closeDialog}
               />
             )}
-          </DialogButton>
+          />
         )}
       </ButtonRow>
     </>

@@ -18,12 +18,14 @@ export function ConflictActions({
     <>
       <ConfirmButton
         label={t('transactions.keepFirst')}
-        consequence={t('transactions.keepFirstHint')}
+        confirmLabel={t('common.confirm')}
+        description={t('transactions.keepFirstHint')}
         onConfirm={() => discard.mutateAsync({ transactionId })}
       />
       <ConfirmButton
         label={t('transactions.acceptSecond')}
-        consequence={t('transactions.acceptSecondHint')}
+        confirmLabel={t('common.confirm')}
+        description={t('transactions.acceptSecondHint')}
         onConfirm={() => accept.mutateAsync({ transactionId })}
       />
     </>

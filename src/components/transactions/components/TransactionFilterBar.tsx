@@ -8,12 +8,12 @@ import {
   ChipRow,
   AGENT_SOURCE,
   FilterChip,
+  PeriodChip,
   RecordFilterChip,
   SearchField,
   Stack,
 } from '../../common';
 import type { TransactionList } from '../hooks/useTransactionList';
-import { PeriodChip } from './PeriodChip';
 
 export function TransactionFilterBar({
   search,

@@ -24,16 +24,15 @@ export function TransferActions({
   return (
     <>
       <DialogButton
-        variant="primary"
         label={t(`transactions.link.${direction}`)}
-      >
-        {(closeDialog) => (
+        renderDialog={(closeDialog) => (
           <LinkDialog transfer={transaction} onDismiss={closeDialog} />
         )}
-      </DialogButton>
+      />
       <ConfirmButton
         label={t(`transactions.record.${direction}`)}
-        consequence={t('transactions.recordHint', {
+        confirmLabel={t('common.confirm')}
+        description={t('transactions.recordHint', {
           amount,
           name: transaction.agentName,
           sim: transaction.msisdnMasked,
@@ -44,11 +43,14 @@ export function TransferActions({
       />
       <ConfirmButton
         label={t('transactions.markOwn')}
-        consequence={t('transactions.markOwnHint', { amount })}
+        confirmLabel={t('common.confirm')}
+        description={t('transactions.markOwnHint', { amount })}
         onConfirm={() => markOwn.mutateAsync({ transactionId })}
       />
-      <DialogButton label={t('transactions.dismiss')}>
-        {(closeDialog) => (
+      <DialogButton
+        label={t('transactions.dismiss')}
+        variant="secondary"
+        renderDialog={(closeDialog) => (
           <ReasonDialog
             title={t('transactions.dismiss')}
             description={t('transactions.dismissHint')}
@@ -59,7 +61,7 @@ export function TransferActions({
             onDismiss={closeDialog}
           />
         )}
-      </DialogButton>
+      />
     </>
   );
 }

@@ -5,10 +5,12 @@ import {
   addMonths,
   getMonthPeriod,
   type Period,
-} from '../../../../domain/calendar';
-import { periodSchema } from '../../../../domain/schemas';
-import { useFormatters, useToday, type FieldBinding } from '../../../hooks';
-import { Chip, OptionDialog, PeriodDialog } from '../../common';
+} from '../../../domain/calendar';
+import { periodSchema } from '../../../domain/schemas';
+import { useFormatters, useToday, type FieldBinding } from '../../hooks';
+import { Chip } from './Chip';
+import { OptionDialog } from './OptionDialog';
+import { PeriodDialog } from './PeriodDialog';
 
 export function PeriodChip({
   value,

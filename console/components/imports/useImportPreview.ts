@@ -1,0 +1,59 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { chunk } from '../../../domain/collections';
+import { MAX_IMPORT_CALL_ROW_COUNT } from '../../../domain/limits';
+import type { OperatorFile } from '../../../domain/operatorFiles/operatorFile';
+import {
+  buildImportPreview,
+  type PreviewGroup,
+} from '../../../domain/transactions/importPreview';
+import { useServices, useSession } from '../../../src/hooks';
+import {
+  checkOperatorFile,
+  type FileProblem,
+} from '../../services/checkOperatorFile';
+
+export interface ImportPreview {
+  fileName: string;
+  content: OperatorFile;
+  groups: PreviewGroup[];
+}
+
+export interface RefusedFile {
+  fileName: string;
+  problem: FileProblem;
+}
+
+export function useImportPreview(): UseMutationResult<
+  ImportPreview | RefusedFile,
+  Error,
+  File
+> {
+  const { backend } = useServices();
+  const { workspace } = useSession();
+  return useMutation({
+    mutationFn: async (file) => {
+      const checked = {
+        ...(await checkOperatorFile({ file, workspace })),
+        fileName: file.name,
+      };
+      if ('problem' in checked) {
+        return checked;
+      }
+      const allAccounts = checked.content.accounts.map(
+        ({ account }) => account
+      );
+      const matches = await Promise.all(
+        chunk(allAccounts, MAX_IMPORT_CALL_ROW_COUNT).map((accounts) =>
+          backend.callOperation('matchAccounts', { accounts })
+        )
+      );
+      return {
+        ...checked,
+        groups: buildImportPreview(
+          checked.content,
+          matches.flatMap(({ holdings }) => holdings)
+        ),
+      };
+    },
+  });
+}

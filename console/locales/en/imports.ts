@@ -1,0 +1,42 @@
+export const imports = {
+  title: 'Operator files',
+  description:
+    'Load the file that you downloaded from the operator. Loading a row again never counts it twice.',
+  dropTitle: 'Drop the operator’s file here',
+  dropHint:
+    'Orange Money, MTN MoMo or the plain table, as xls, xlsx or CSV. At most 50 MB and 200,000 rows.',
+  downloadTemplate: 'Template for other operators',
+  templateFileName: 'guinze-transactions-template.xlsx',
+  refused: 'Nothing was loaded from {{fileName}}.',
+  row: 'Row {{rowNumber}}',
+  account: 'Account',
+  rows: 'Rows',
+  sent: 'Sent',
+  received: 'Received',
+  leftOut: {
+    unknownAccount: 'Left out: no SIM has this number',
+    headAccount: 'Left out: the network’s head account',
+    notHeldAtThatTime:
+      'Left out: before the opening balance, or after the SIM was closed',
+  },
+  start: 'Import',
+  restart: 'Import again to finish',
+  progress: '{{doneCount}} of {{totalCount}} rows',
+  completed: 'Import completed. Every row is counted below.',
+  outcomes: {
+    loaded: 'Loaded',
+    settled: 'Pending, now final',
+    conflict: 'In conflict with an earlier row',
+    skipped: 'Already loaded',
+    unknownAccount: 'Left out: not an agent’s SIM',
+    notHeldAtThatTime: 'Left out: outside the SIM’s dates',
+  },
+  history: 'History',
+  noHistory: 'No imports yet',
+  file: 'File',
+  importedBy: 'Imported by',
+  result: 'Result',
+  count: '{{label}}: {{value}}',
+  isCompleted: 'Completed',
+  isUnfinished: 'Not finished',
+};

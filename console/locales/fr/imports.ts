@@ -1,0 +1,42 @@
+export const imports = {
+  title: 'Fichiers opérateurs',
+  description:
+    'Chargez le fichier téléchargé chez l’opérateur. Une ligne rechargée n’est jamais comptée deux fois.',
+  dropTitle: 'Déposez ici le fichier de l’opérateur',
+  dropHint:
+    'Orange Money, MTN MoMo ou tableau simple, en xls, xlsx ou CSV. 50 Mo et 200 000 lignes au plus.',
+  downloadTemplate: 'Modèle pour les autres opérateurs',
+  templateFileName: 'guinze-modele-transactions.xlsx',
+  refused: 'Rien n’a été chargé depuis {{fileName}}.',
+  row: 'Ligne {{rowNumber}}',
+  account: 'Compte',
+  rows: 'Lignes',
+  sent: 'Envoyé',
+  received: 'Reçu',
+  leftOut: {
+    unknownAccount: 'Ignoré : aucune SIM n’a ce numéro',
+    headAccount: 'Ignoré : compte tête de réseau',
+    notHeldAtThatTime:
+      'Ignoré : avant le solde d’ouverture, ou après la clôture de la SIM',
+  },
+  start: 'Importer',
+  restart: 'Relancer pour terminer',
+  progress: '{{doneCount}} lignes sur {{totalCount}}',
+  completed: 'Import terminé. Toutes les lignes sont comptées ci-dessous.',
+  outcomes: {
+    loaded: 'Chargées',
+    settled: 'En cours, devenues définitives',
+    conflict: 'En conflit avec une ligne déjà chargée',
+    skipped: 'Déjà chargées',
+    unknownAccount: 'Ignorées : pas une SIM d’agent',
+    notHeldAtThatTime: 'Ignorées : hors des dates de la SIM',
+  },
+  history: 'Historique',
+  noHistory: 'Aucun import pour l’instant',
+  file: 'Fichier',
+  importedBy: 'Importé par',
+  result: 'Résultat',
+  count: '{{label}} : {{value}}',
+  isCompleted: 'Terminé',
+  isUnfinished: 'Inachevé',
+};
