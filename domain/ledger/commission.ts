@@ -51,3 +51,26 @@ export function splitCommission(
     },
   };
 }
+
+/**
+ * Takes a commission's fraction back out of the carry when its lines are
+ * negated. The result may be below 0 or above 1 franc: the next split absorbs it.
+ */
+export function reverseCarry(
+  operatorCommissionHundredths: bigint,
+  rate: CommissionRate,
+  posted: Omit<CommissionSplit, 'carry'>,
+  carry: CommissionCarry
+): CommissionCarry {
+  const exactCommission =
+    operatorCommissionHundredths * BigInt(rate.commissionShareBps);
+  const exactSavings = exactCommission * BigInt(rate.savingsRateBps);
+  const commissionFraction =
+    exactCommission - posted.commission * COMMISSION_UNITS_PER_FRANC;
+  const savingsFraction =
+    exactSavings - posted.savings * SAVINGS_UNITS_PER_FRANC;
+  return {
+    commission: (BigInt(carry.commission) - commissionFraction).toString(),
+    savings: (BigInt(carry.savings) - savingsFraction).toString(),
+  };
+}

@@ -2,11 +2,12 @@ import { sumAmounts, type Amount } from '../money';
 import type {
   Affiliation,
   CommissionCarry,
+  CommissionRate,
   Figure,
   LineKind,
   LineOrigin,
 } from '../records';
-import { findRate, splitCommission } from './commission';
+import { findRate, reverseCarry, splitCommission } from './commission';
 
 /** A change to one figure. `simId` is required when the figure is `uvStock`. */
 export interface Entry {
@@ -25,6 +26,8 @@ export interface Effect {
     /** The instant that selects the rate. */
     earnedAt: Date;
   };
+  /** The commission whose lines `entries` negate. */
+  reversedCommission?: { hundredths: bigint; rate: CommissionRate };
 }
 
 export interface LedgerEvent extends Effect {
@@ -40,10 +43,29 @@ export interface Posting {
 
 type CommissionTerms = Pick<Affiliation, 'rates' | 'carry'>;
 
+function getCarryAfterReversal(
+  { entries, reversedCommission }: Effect,
+  carry: CommissionCarry
+): CommissionCarry {
+  if (reversedCommission === undefined) {
+    return carry;
+  }
+  const { hundredths, rate } = reversedCommission;
+  const commissionEntries = entries.filter(({ kind }) => kind === 'commission');
+  const posted = {
+    commission: sumEntries(commissionEntries, 'cashDebt'),
+    savings: -sumEntries(entries, 'savings'),
+  };
+  return reverseCarry(hundredths, rate, posted, carry);
+}
+
 /** Turns an event into the entries that become its lines. */
 export function buildPosting(effect: Effect, terms: CommissionTerms): Posting {
   if (effect.operatorCommission === undefined) {
-    return { entries: effect.entries, carry: terms.carry };
+    return {
+      entries: effect.entries,
+      carry: getCarryAfterReversal(effect, terms.carry),
+    };
   }
   const { hundredths, simId, earnedAt } = effect.operatorCommission;
   const { commission, savings, carry } = splitCommission(

@@ -1,7 +1,7 @@
 import type { Month } from '../calendar';
 import type { Amount } from '../money';
 import type { PosScope } from '../scope';
-import type { Figure } from './ledger';
+import type { CommissionRate, Figure } from './ledger';
 
 export const MOVEMENT_TYPES = [
   'topUp',
@@ -73,6 +73,8 @@ export interface Movement extends NewMovement {
   createdAt: Date;
   validatedByName?: string;
   cashDebtAfter?: Amount;
+  /** The rate that a period commission was posted at. */
+  commissionRate?: CommissionRate;
   /** Set on a movement that was rejected for repeating a requestId. */
   duplicateOfId?: string;
   reversedById?: string;

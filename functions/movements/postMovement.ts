@@ -1,4 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { findRate } from '../../domain/ledger/commission';
 import type { Effect } from '../../domain/ledger/posting';
 import {
   buildMovementEffect,
@@ -101,10 +102,19 @@ export async function postMovement(
   if (movement.commissionMonth !== null) {
     await claimCommissionMonth(context, ledger, movement);
   }
+  if (effect.operatorCommission !== undefined) {
+    // A later rate may start within the month, so a reversal cannot look it up.
+    const { earnedAt } = effect.operatorCommission;
+    ledger.transaction.update(
+      context.database.getReference('movements', movement.id),
+      { commissionRate: findRate(affiliation.rates, earnedAt) }
+    );
+  }
 
   const at = getMovementTime(movement);
   ledger.postEvent({
     ...effect,
+    reversedCommission: reversal?.commission,
     key: movement.id,
     origin: {
       source: movement.type,

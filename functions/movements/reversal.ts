@@ -1,3 +1,5 @@
+import { HUNDREDTHS_PER_FRANC } from '../../domain/ledger/commission';
+import type { Effect } from '../../domain/ledger/posting';
 import {
   isActiveMovement,
   isReversible,
@@ -14,6 +16,7 @@ import { reconcileMovement } from '../transactions/reconcileSim';
 interface Reversal {
   original: Movement;
   lines: BalanceLine[];
+  commission: Effect['reversedCommission'];
   /** The affiliation's `lastPaymentAt` once the original no longer counts. */
   lastPaymentAt: Date;
 }
@@ -57,7 +60,11 @@ export async function readReversal(
     database.listRecords(buildMovementLinesQuery(original)),
     findLastPaymentTime(context, ledger, original),
   ]);
-  return { original, lines, lastPaymentAt };
+  const commission = original.commissionRate && {
+    hundredths: BigInt(original.amount) * HUNDREDTHS_PER_FRANC,
+    rate: original.commissionRate,
+  };
+  return { original, lines, commission, lastPaymentAt };
 }
 
 export function writeReversal(

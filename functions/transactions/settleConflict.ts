@@ -1,4 +1,5 @@
 import type { Input } from '../../domain/api';
+import { findRate } from '../../domain/ledger/commission';
 import { negateEntries } from '../../domain/ledger/posting';
 import { buildTransactionLinesQuery } from '../../domain/queries/transactions';
 import type { Actor, OperatorTransaction } from '../../domain/records';
@@ -42,10 +43,18 @@ async function replaceStandingVersion(
   const lines = await context.database.listRecords(
     buildTransactionLinesQuery(standing.id)
   );
+  const { origin, operatorCommission } = buildTransactionEvent(standing);
   ledger.postEvent({
     key: `${standing.id}.replaced`,
-    origin: buildTransactionEvent(standing).origin,
+    origin,
     entries: negateEntries(lines),
+    reversedCommission:
+      operatorCommission && standing.status === 'validated'
+        ? {
+            hundredths: operatorCommission.hundredths,
+            rate: findRate(ledger.affiliation.rates, standing.at),
+          }
+        : undefined,
   });
   const replaced: OperatorTransaction = {
     ...standing,
