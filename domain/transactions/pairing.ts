@@ -87,7 +87,9 @@ function compareCandidates(left: Candidate, right: Candidate): number {
     // A validated movement that was recorded from a transfer keeps it.
     ({ movement }) =>
       movement.sourceTransfer && movement.status === 'validated' ? 0 : 1,
-    ({ movement }) => (movement.operatorReference === null ? 1 : 0),
+    // Only a reference that a member typed counts.
+    ({ movement }) =>
+      movement.operatorReference === null || movement.sourceTransfer ? 1 : 0,
     ({ movement }) => (movement.status === 'validated' ? 0 : 1),
     ({ movement, transfer }) =>
       Math.abs(getMovementTime(movement).getTime() - transfer.at.getTime()),

@@ -1,4 +1,9 @@
-import { addMilliseconds, DAY_MS, type TimeRange } from '../../domain/calendar';
+import {
+  addMilliseconds,
+  DAY_MS,
+  HOUR_MS,
+  type TimeRange,
+} from '../../domain/calendar';
 import { MOVEMENT_DEFINITIONS } from '../../domain/movements/movementTypes';
 import {
   buildMovementsByReferenceQuery,
@@ -11,6 +16,16 @@ import type { Database } from '../services/database';
 
 // Reaches a record's candidates, and the records that compete for them.
 const POOL_MARGIN_MS = 2 * DAY_MS;
+const LONGEST_DAY_MS = 25 * HOUR_MS;
+
+/** Whether the pool of `range` holds every candidate of a record dated `time`. */
+export function holdsCandidates(range: TimeRange, time: Date): boolean {
+  const marginMs = POOL_MARGIN_MS - LONGEST_DAY_MS;
+  return (
+    addMilliseconds(range.from, -marginMs) <= time &&
+    time < addMilliseconds(range.until, marginMs)
+  );
+}
 
 function addMissing<T extends { id: string }>(known: T[], found: T[]): T[] {
   const knownIds = new Set(known.map(({ id }) => id));
@@ -55,7 +70,7 @@ async function addReferenceMatches(
   );
   const matches = await Promise.all([
     database.listRecordsByValues(
-      subtractValues(movementReferences, transferReferences),
+      subtractValues(movementReferences, []),
       (references) => buildTransfersByReferenceQuery(simId, references)
     ),
     database.listRecordsByValues(

@@ -9,7 +9,7 @@ import {
 } from '../../domain/transactions/reconciliation';
 import type { ServerContext } from '../context';
 import type { Ledger } from '../ledger/Ledger';
-import { loadPairingPool } from './pairingPool';
+import { holdsCandidates, loadPairingPool } from './pairingPool';
 import { writeTransaction } from './transactionWrites';
 
 /** `transfers`, `movements` and `coverage` are what the transaction is about to commit. */
@@ -34,6 +34,16 @@ function writeReconciliation(
   }
 }
 
+function listChangedTimes(pool: Link, changes: Reconciliation): Date[] {
+  const movementIds = new Set(changes.movements.map(({ id }) => id));
+  return [
+    ...changes.transfers.map(({ at }) => at),
+    ...pool.movements
+      .filter(({ id }) => movementIds.has(id))
+      .map(getMovementTime),
+  ];
+}
+
 /** Pairs a SIM's transfers and movements again, in the transaction that changes them. */
 export async function reconcileSim(
   context: ServerContext,
@@ -41,15 +51,36 @@ export async function reconcileSim(
   { simId, range, coverage, transfers = [], movements = [] }: SimChange
 ): Promise<void> {
   const { database } = context;
-  const [pool, storedCoverage] = await Promise.all([
+  const [initialPool, storedCoverage] = await Promise.all([
     loadPairingPool(database, simId, range, { transfers, movements }),
     coverage ? undefined : database.getRecord('operatorCoverages', simId),
   ]);
   const ranges = coverage ?? storedCoverage?.ranges ?? [];
+
+  // A record that loses its pair may take another outside the pool, and so on.
+  async function reconcilePool(
+    pool: Link,
+    poolRanges: TimeRange[]
+  ): Promise<Reconciliation> {
+    const changes = reconcile(pool, ranges, ledger.affiliation.timezone);
+    const outerTime = listChangedTimes(pool, changes).find(
+      (time) =>
+        !poolRanges.some((poolRange) => holdsCandidates(poolRange, time))
+    );
+    if (outerTime === undefined) {
+      return changes;
+    }
+    const outerRange = { from: outerTime, until: outerTime };
+    return reconcilePool(
+      await loadPairingPool(database, simId, outerRange, pool),
+      [...poolRanges, outerRange]
+    );
+  }
+
   writeReconciliation(
     context,
     ledger,
-    reconcile(pool, ranges, ledger.affiliation.timezone)
+    await reconcilePool(initialPool, [range])
   );
 }
 

@@ -37,7 +37,8 @@ export async function recordTransferMovement(
         simId: transfer.simId,
         fromAgentId: null,
         note: null,
-        operatorReference: null,
+        // Lets the pairing pool find it from its transfer, whatever its own date.
+        operatorReference: transfer.transferReference ?? null,
         commissionMonth: null,
         adjustment: null,
         reversesId: null,
