@@ -17,6 +17,7 @@ import { Refusal } from '../../domain/refusal';
 import type { ServerContext } from '../context';
 import type { Ledger } from '../ledger/Ledger';
 import { deriveId } from '../services/hashing';
+import { assertReferenceUnposted } from './operatorReference';
 import { readReversal, writeReversal } from './reversal';
 
 function assertPostable(
@@ -99,6 +100,7 @@ export async function postMovement(
   );
   assertPostable(movement, effect, affiliation);
   await assertTransferUnsettled(context, movement);
+  await assertReferenceUnposted(context, movement);
   if (movement.commissionMonth !== null) {
     await claimCommissionMonth(context, ledger, movement);
   }
