@@ -55,6 +55,7 @@ export type MovementRefusalReason =
   | 'notReversible'
   | 'aboveSavings'
   | 'commissionAlreadyPosted'
+  | 'commissionMonthOutOfRange'
   | 'affiliationClosed'
   | 'simClosed';
 

@@ -1,4 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { getMonth } from '../../domain/calendar';
 import { findRate } from '../../domain/ledger/commission';
 import type { Effect } from '../../domain/ledger/posting';
 import {
@@ -19,6 +20,23 @@ import type { Ledger } from '../ledger/Ledger';
 import { deriveId } from '../services/hashing';
 import { assertReferenceUnposted } from './operatorReference';
 import { readReversal, writeReversal } from './reversal';
+
+function assertCommissionMonthInRange(
+  { commissionMonth, createdAt }: Movement,
+  { openedAt, timezone }: Affiliation
+): void {
+  if (commissionMonth === null) {
+    return;
+  }
+  const firstMonth = getMonth(openedAt, timezone);
+  const lastMonth = getMonth(createdAt, timezone);
+  if (commissionMonth < firstMonth || commissionMonth > lastMonth) {
+    throw new Refusal(
+      'commissionMonthOutOfRange',
+      `commissionMonth ${commissionMonth} is not between ${firstMonth} and ${lastMonth}`
+    );
+  }
+}
 
 function assertPostable(
   movement: Movement,
@@ -99,6 +117,7 @@ export async function postMovement(
     reversal?.lines ?? []
   );
   assertPostable(movement, effect, affiliation);
+  assertCommissionMonthInRange(movement, affiliation);
   await assertTransferUnsettled(context, movement);
   await assertReferenceUnposted(context, movement);
   if (movement.commissionMonth !== null) {
