@@ -6,6 +6,7 @@ import {
   type SimNumber,
 } from '../records';
 import type { CheckedRow } from './rowSchema';
+import { parseHundredths } from './transactionEffect';
 
 export type Holding = Pick<SimNumber, 'startsAt' | 'endsAt'>;
 export type LeftOutCause = Extract<
@@ -27,6 +28,20 @@ export function findHolding<T extends Holding>(
   );
 }
 
+/** Only a customer's succeeded row earns commission, and 0.00 means not stated. */
+function hasOtherCommission(
+  row: CheckedRow,
+  stored: OperatorTransaction
+): boolean {
+  const hundredths = parseHundredths(row.commission);
+  return (
+    row.status === 'succeeded' &&
+    !row.transfer &&
+    hundredths !== 0n &&
+    hundredths !== parseHundredths(stored.operatorCommission)
+  );
+}
+
 /** Compares a row with the stored transaction that has the same identity. */
 export function classifyRow(
   row: CheckedRow,
@@ -38,7 +53,9 @@ export function classifyRow(
   const hasSameAmount = row.amount === stored.amount;
   if (
     row.status === 'pending' ||
-    (hasSameAmount && row.status === stored.operatorStatus)
+    (hasSameAmount &&
+      row.status === stored.operatorStatus &&
+      !hasOtherCommission(row, stored))
   ) {
     return 'skipped';
   }

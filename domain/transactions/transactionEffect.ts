@@ -8,11 +8,16 @@ export function getStockChange({
   return direction === 'send' ? -BigInt(amount) : BigInt(amount);
 }
 
+/** `commission` has exactly two decimals. */
+export function parseHundredths(commission: string): bigint {
+  return BigInt(commission.replace('.', ''));
+}
+
 export function buildTransactionEvent(
   transaction: OperatorTransaction
 ): LedgerEvent {
   const { id, simId, direction, transfer, at } = transaction;
-  const hundredths = BigInt(transaction.operatorCommission.replace('.', ''));
+  const hundredths = parseHundredths(transaction.operatorCommission);
   return {
     key: id,
     origin: {

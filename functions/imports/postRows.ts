@@ -38,7 +38,13 @@ function getRowId({ sim, reference, direction }: HeldRow): string {
 }
 
 function getConflictId(row: HeldRow): string {
-  return deriveId('conflict', getRowId(row), row.amount, row.status);
+  return deriveId(
+    'conflict',
+    getRowId(row),
+    row.amount,
+    row.status,
+    row.commission
+  );
 }
 
 function buildTransaction(
