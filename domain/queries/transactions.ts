@@ -1,10 +1,12 @@
 import type { TimeRange } from '../calendar';
-import type {
-  Direction,
-  OperatorTransaction,
-  TransactionStatus,
+import {
+  DIRECTIONS,
+  TRANSACTION_STATUSES,
+  type Direction,
+  type OperatorTransaction,
+  type TransactionStatus,
 } from '../records';
-import type { Principal } from '../scope';
+import { isSupervisor, type Principal } from '../scope';
 import { toReferenceTerm } from '../transactions/transactionText';
 import {
   buildOptionalFilters,
@@ -16,6 +18,8 @@ import {
 
 export const TRANSACTION_PAGE_SIZE = 50;
 const SMALL_PAGE_SIZE = 20;
+
+type TransactionFilter = QuerySpec<'transactions'>['filters'][number];
 
 /** Null and the empty reference match everything. */
 export interface TransactionFilters {
@@ -40,28 +44,39 @@ export function buildTransactionPageQuery(
   principal: Principal,
   { range, direction, status, simId, agentId, reference }: TransactionFilters
 ): PagedQuerySpec<'transactions' | 'searchableTransactions'> {
-  const spec: PagedQuerySpec<'transactions'> = {
-    collection: 'transactions',
-    filters: [
-      ...buildScopeFilters(principal),
-      ...buildOptionalFilters('direction', direction),
-      ...buildOptionalFilters('status', status),
-      ...buildOptionalFilters('simId', simId),
-      // A SIM has one agent, and leaving this out halves the search indexes.
-      ...buildOptionalFilters('agentId', simId === null ? agentId : null),
-      ...buildRangeFilters('at', range),
-    ],
+  const sharedFilters: TransactionFilter[] = [
+    ...buildScopeFilters(principal),
+    ...buildOptionalFilters('simId', simId),
+    // A SIM has one agent, and an agent has no agent filter.
+    ...buildOptionalFilters(
+      'agentId',
+      simId === null && isSupervisor(principal) ? agentId : null
+    ),
+    ...buildRangeFilters('at', range),
+  ];
+  const paging = {
     orderBy: ['at', 'desc'],
     limit: TRANSACTION_PAGE_SIZE,
-  };
+  } as const;
   if (reference === '') {
-    return spec;
+    return {
+      ...paging,
+      collection: 'transactions',
+      filters: [
+        ...sharedFilters,
+        ...buildOptionalFilters('direction', direction),
+        ...buildOptionalFilters('status', status),
+      ],
+    };
   }
+  // Always naming both fields spares an index for each combination of them.
   return {
-    ...spec,
+    ...paging,
     collection: 'searchableTransactions',
     filters: [
-      ...spec.filters,
+      ...sharedFilters,
+      ['direction', 'in', direction === null ? DIRECTIONS : [direction]],
+      ['status', 'in', status === null ? TRANSACTION_STATUSES : [status]],
       ['searchTerms', 'array-contains', toReferenceTerm(reference)],
     ],
   };

@@ -7,6 +7,7 @@ import { normalizeAccount } from '../phoneNumber';
 import type { Direction } from '../records';
 import { findHolding, type LeftOutCause } from './rowOutcome';
 import { isInFuture, operatorRowSchema } from './rowSchema';
+import { parseHundredths } from './transactionEffect';
 
 export interface InvalidRow {
   rowNumber: number | null;
@@ -88,7 +89,7 @@ export function buildImportPreview(
           send: sumDirection(succeeded, 'send'),
           receive: sumDirection(succeeded, 'receive'),
           commissionHundredths: sumAmounts(
-            succeeded.map(({ commission }) => commission.replace('.', ''))
+            succeeded.map(({ commission }) => parseHundredths(commission))
           ),
         };
       });

@@ -1,7 +1,9 @@
 import { parsePhoneNumber } from '../phoneNumber';
 
-export const MIN_REFERENCE_TERM_LENGTH = 3;
-const MAX_AFFIX_LENGTH = 24;
+const MIN_AFFIX_LENGTH = 3;
+// These two keep the index entries of 100 rows below the 10 MiB of a commit.
+const MAX_AFFIX_LENGTH = 20;
+const MAX_PART_COUNT = 6;
 const DIGIT_RUN = /\+?\d(?:[\s.()/-]{0,2}\d){6,}/g;
 
 export function toReferenceTerm(text: string): string {
@@ -11,13 +13,9 @@ export function toReferenceTerm(text: string): string {
 /** Lists a reference's prefixes, suffixes and dot-separated parts. */
 export function buildReferenceTerms(reference: string): string[] {
   const text = toReferenceTerm(reference);
-  const terms = [text, ...text.split('.')];
+  const terms = [text, ...text.split('.', MAX_PART_COUNT)];
   const maxLength = Math.min(text.length, MAX_AFFIX_LENGTH);
-  for (
-    let length = MIN_REFERENCE_TERM_LENGTH;
-    length <= maxLength;
-    length += 1
-  ) {
+  for (let length = MIN_AFFIX_LENGTH; length <= maxLength; length += 1) {
     terms.push(text.slice(0, length), text.slice(-length));
   }
   return [...new Set(terms)];

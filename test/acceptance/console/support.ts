@@ -1,5 +1,4 @@
-import { listSeriousViolations } from '../../support/accessibility';
-import { expect, getDialog, getField } from '../fixtures';
+import { getDialog, getField } from '../fixtures';
 
 export function openLink(page, name) {
   return page.getByRole('link', { name, exact: true }).first().click();
@@ -16,7 +15,3 @@ export async function fillFields(page, values) {
 }
 
 export { confirmDialog } from '../../support/browser';
-
-export async function expectAccessible(page) {
-  expect.soft(await listSeriousViolations(page)).toEqual([]);
-}
