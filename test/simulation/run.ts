@@ -67,7 +67,8 @@ async function runSeed(seed) {
   }
 }
 
-function printTotals(runCounts) {
+function printSummary(results) {
+  const runCounts = results.filter((counts) => counts !== null);
   const names = [...new Set(runCounts.flatMap(Object.keys))].sort();
   for (const name of names) {
     const total = runCounts.reduce(
@@ -76,6 +77,9 @@ function printTotals(runCounts) {
     );
     console.log(`${String(total).padStart(9)}  ${name}`);
   }
+  console.log(
+    `${runCounts.length} passed, ${results.length - runCounts.length} failed and ${options.runs - results.length} unfinished after ${Math.round(process.uptime())} s`
+  );
 }
 
 runWithCleanup(async (registerCleanup) => {
@@ -85,19 +89,15 @@ runWithCleanup(async (registerCleanup) => {
     (_unused, index) => options.seed + index
   );
   const results = [];
+  // As a cleanup, so that an interrupted simulation reports its completed runs.
+  registerCleanup(() => printSummary(results));
   async function runWorker() {
     while (remainingSeeds.length > 0) {
       results.push(await runSeed(remainingSeeds.shift()));
     }
   }
   await Promise.all(Array.from({ length: options.concurrency }, runWorker));
-
-  const passed = results.filter((counts) => counts !== null);
-  printTotals(passed);
-  console.log(
-    `${passed.length} of ${options.runs} runs passed in ${Math.round(process.uptime())} s`
-  );
-  if (passed.length < options.runs) {
-    throw new Error(`${options.runs - passed.length} runs failed`);
+  if (results.includes(null)) {
+    throw new Error('At least one simulation run failed');
   }
 });
