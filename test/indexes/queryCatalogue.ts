@@ -110,6 +110,8 @@ export const ARGUMENT_CHOICES = {
   buildPointOfSalePageQuery: [ONE_RECORD, SEARCH, OPTIONAL],
   buildSameAmountQuery: [PRINCIPAL, ONE_RECORD, RANGE],
   buildSimMovementsQuery: [VALUE, RANGE],
+  buildTaskPageQuery: [PRINCIPAL, [false, true]],
+  buildTicketPageQuery: [PRINCIPAL, OPTIONAL],
   buildTransactionLinesQuery: [VALUE],
   buildTransactionPageQuery: [
     PRINCIPAL,

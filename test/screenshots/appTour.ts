@@ -142,7 +142,7 @@ export async function tourManager(tour, manager) {
   await capture('rejection');
   await closeTopmost(tour);
   await getButton(page, texts.movements.validateSeveral).click();
-  await page.getByRole('checkbox').first().click();
+  await getCheckbox(page, texts.common.selectAll).click();
   await capture('batch-validation');
   await closeTopmost(tour);
 

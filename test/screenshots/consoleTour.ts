@@ -37,16 +37,19 @@ function buildSampleFile() {
   };
 }
 
-/** Every button of a detail page opens a dialog, which is captured and closed. */
+/** Captures the dialog that each button of a detail page opens. */
 async function captureDialogs({ page, texts, capture }, pageName) {
   const buttons = await page
     .getByRole('main')
     .getByRole('button', { disabled: false })
+    .filter({ hasNotText: texts.console.shared.refresh })
     .all();
   for (const [index, button] of buttons.entries()) {
     await button.click();
-    await capture(`console-${pageName}-dialog-${index + 1}`);
-    await getButton(getDialog(page), texts.common.close).click();
+    if (await getDialog(page).count()) {
+      await capture(`console-${pageName}-dialog-${index + 1}`);
+      await getButton(getDialog(page), texts.common.close).click();
+    }
   }
 }
 
