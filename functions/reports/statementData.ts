@@ -18,9 +18,29 @@ import {
   type OperatorTransaction,
   type Statement,
 } from '../../domain/records';
+import { decodeRecord } from '../../domain/records/decodeRecord';
 import type { ServerContext } from '../context';
 import { sumEarlierMonths } from '../ledger/monthTotals';
 import { requireRecord, type Database } from '../services/database';
+
+// Selected in the query, because decoding time grows with the field count.
+const TRANSACTION_FIELDS = [
+  'at',
+  'reference',
+  'msisdnMasked',
+  'counterpart',
+  'direction',
+  'amount',
+  'commission',
+  'savings',
+  'transfer',
+  'resolution',
+] as const;
+
+export type StatementTransaction = Pick<
+  OperatorTransaction,
+  (typeof TRANSACTION_FIELDS)[number]
+>;
 
 /** The lines of one movement, opening balance or carry-over. */
 export interface StatementEvent {
@@ -36,7 +56,7 @@ export interface StatementData {
   totals: KindTotal[][];
   events: StatementEvent[];
   /** Null when the period has too many to list. */
-  transactions: OperatorTransaction[] | null;
+  transactions: StatementTransaction[] | null;
   generatedAt: Date;
 }
 
@@ -47,10 +67,12 @@ interface StatementReader {
   period: Period;
 }
 
-async function readKindTotals(
-  { database, snapshot, affiliation, period }: StatementReader,
-  figure: Figure
-): Promise<KindTotal[]> {
+async function readKindTotals({
+  database,
+  snapshot,
+  affiliation,
+  period,
+}: StatementReader): Promise<KindTotal[][]> {
   const { id, timezone } = affiliation;
   const range = getTimeRange(period, timezone);
   const firstMonth = period.start.slice(0, 7);
@@ -58,29 +80,37 @@ async function readKindTotals(
     from: getInstant(`${firstMonth}-01`, '00:00', timezone),
     until: range.from,
   };
-  const kinds = FIGURE_KINDS[figure];
-  const sumKinds = (summedRange: typeof range): Promise<bigint[]> =>
-    Promise.all(
-      kinds.map((kind) =>
-        database.sumLines(
-          buildPeriodLinesQuery(id, summedRange, figure, kind),
-          snapshot
-        )
-      )
-    );
+  const earlierMonths = await sumEarlierMonths(
+    database,
+    id,
+    firstMonth,
+    snapshot
+  );
 
-  const [earlierMonths, earlierDays, periodSums] = await Promise.all([
-    sumEarlierMonths(database, id, firstMonth, snapshot),
-    daysBefore.from < daysBefore.until ? sumKinds(daysBefore) : [],
-    sumKinds(range),
-  ]);
-  const broughtForward = earlierMonths[figure] + sumAmounts(earlierDays);
-  return kinds.map((kind, index) => ({
-    kind,
-    amount: (
-      (periodSums[index] ?? 0n) + (kind === 'opening' ? broughtForward : 0n)
-    ).toString(),
-  }));
+  async function readFigureTotals(figure: Figure): Promise<KindTotal[]> {
+    const kinds = FIGURE_KINDS[figure];
+    const sumKinds = (summedRange: typeof range): Promise<bigint[]> =>
+      Promise.all(
+        kinds.map((kind) =>
+          database.sumLines(
+            buildPeriodLinesQuery(id, summedRange, figure, kind),
+            snapshot
+          )
+        )
+      );
+    const [earlierDays, periodSums] = await Promise.all([
+      daysBefore.from < daysBefore.until ? sumKinds(daysBefore) : [],
+      sumKinds(range),
+    ]);
+    const broughtForward = earlierMonths[figure] + sumAmounts(earlierDays);
+    return kinds.map((kind, index) => ({
+      kind,
+      amount: (
+        (periodSums[index] ?? 0n) + (kind === 'opening' ? broughtForward : 0n)
+      ).toString(),
+    }));
+  }
+  return Promise.all(FIGURES.map(readFigureTotals));
 }
 
 async function readEvents({
@@ -118,7 +148,7 @@ async function readTransactions({
   snapshot,
   affiliation,
   period,
-}: StatementReader): Promise<OperatorTransaction[] | null> {
+}: StatementReader): Promise<StatementTransaction[] | null> {
   const spec = buildValidatedTransactionsQuery(
     affiliation.id,
     getTimeRange(period, affiliation.timezone)
@@ -129,8 +159,15 @@ async function readTransactions({
   ) {
     return null;
   }
+  const { docs } = await snapshot.get(
+    database
+      .buildQuery(spec)
+      .withConverter(null)
+      .select(...TRANSACTION_FIELDS)
+  );
   // A paired transfer is in the books through its movement.
-  return (await database.listRecords(spec, snapshot))
+  return docs
+    .map(decodeRecord<StatementTransaction>)
     .filter(
       ({ transfer, resolution }) => !transfer || resolution === 'ownTransfer'
     )
@@ -155,7 +192,7 @@ export function readStatementData(
       snapshot.get(database.getReference('workspaces', statement.networkId)),
       readEvents(reader),
       readTransactions(reader),
-      Promise.all(FIGURES.map((figure) => readKindTotals(reader, figure))),
+      readKindTotals(reader),
     ]);
     const networkName = requireRecord(workspace).name;
     return {

@@ -12,10 +12,15 @@ const COLORS = {
   accent: '#1757c2',
   band: '#eef1f6',
 };
+const PAGE_HEIGHT = 841.89;
 const MARGIN = 40;
 const FOOTER_HEIGHT = 24;
 const CELL_PADDING = 4;
 export const CONTENT_WIDTH = 515;
+const FOOTER_COLUMNS = [
+  { width: CONTENT_WIDTH - 70 },
+  { width: 70, isRightAligned: true },
+];
 
 const STYLES = {
   title: { font: 'bold', size: 17, color: COLORS.accent, height: 28 },
@@ -35,26 +40,36 @@ export interface Column {
   isRightAligned?: boolean;
 }
 
-/** Writes rows of single-line cells down A4 pages. */
+interface Row {
+  columns: Column[];
+  cells: string[];
+  styleName: StyleName;
+  y: number;
+  isShaded?: boolean;
+}
+
+/**
+ * Writes rows of single-line cells down A4 pages. Rows are paginated first and
+ * drawn by `finish`, so the page count is known without pdfkit buffering pages.
+ */
 export class PdfWriter {
   /** Runs at the top of each new page, to repeat a table's header. */
   onPageBreak: (() => void) | null = null;
   private readonly document: PDFKit.PDFDocument;
-  private readonly output: Promise<Buffer>;
-  private styleName: StyleName | null = null;
+  private pageRows: Row[] = [];
+  private readonly pages = [this.pageRows];
   private y = MARGIN;
 
   constructor(title: string, language: string) {
     this.document = new PDFDocument({
       size: 'A4',
       margin: 0,
-      bufferPages: true,
+      autoFirstPage: false,
       lang: language,
       info: { Title: title, Creator: 'Guinzé' },
     });
     this.document.registerFont('regular', FONT_FILES.regular);
     this.document.registerFont('bold', FONT_FILES.bold);
-    this.output = buffer(this.document);
   }
 
   addSpace(height: number): void {
@@ -63,9 +78,9 @@ export class PdfWriter {
 
   /** Starts a new page unless `height` points are left on this one. */
   reserveSpace(height: number): void {
-    if (this.y + height > this.document.page.height - MARGIN - FOOTER_HEIGHT) {
-      this.document.addPage();
-      this.styleName = null;
+    if (this.y + height > PAGE_HEIGHT - MARGIN - FOOTER_HEIGHT) {
+      this.pageRows = [];
+      this.pages.push(this.pageRows);
       this.y = MARGIN;
       this.onPageBreak?.();
     }
@@ -76,9 +91,7 @@ export class PdfWriter {
   }
 
   writeRow(columns: Column[], cells: string[], styleName: StyleName): void {
-    this.reserveSpace(STYLES[styleName].height);
-    this.drawCells(columns, cells, styleName);
-    this.y += STYLES[styleName].height;
+    this.appendRow({ columns, cells, styleName });
   }
 
   writeShadedRow(
@@ -86,45 +99,44 @@ export class PdfWriter {
     cells: string[],
     styleName: StyleName
   ): void {
-    const { height } = STYLES[styleName];
-    this.reserveSpace(height);
-    this.document.rect(MARGIN, this.y, CONTENT_WIDTH, height).fill(COLORS.band);
-    this.styleName = null;
-    this.writeRow(columns, cells, styleName);
+    this.appendRow({ columns, cells, styleName, isShaded: true });
   }
 
   finish(
     buildFooter: (pageNumber: number, pageCount: number) => [string, string]
   ): Promise<Buffer> {
-    const columns = [
-      { width: CONTENT_WIDTH - 70 },
-      { width: 70, isRightAligned: true },
-    ];
-    const pageCount = this.document.bufferedPageRange().count;
-    for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
-      this.document.switchToPage(pageIndex);
-      this.styleName = null;
-      this.y = this.document.page.height - MARGIN - STYLES.note.height;
-      this.drawCells(columns, buildFooter(pageIndex + 1, pageCount), 'note');
-    }
+    this.pages.forEach((rows, pageIndex) => {
+      this.document.addPage();
+      rows.forEach((row) => this.drawRow(row));
+      this.drawRow({
+        columns: FOOTER_COLUMNS,
+        cells: buildFooter(pageIndex + 1, this.pages.length),
+        styleName: 'note',
+        y: PAGE_HEIGHT - MARGIN - STYLES.note.height,
+      });
+    });
     this.document.end();
-    return this.output;
+    return buffer(this.document);
   }
 
-  private drawCells(
-    columns: Column[],
-    cells: string[],
-    styleName: StyleName
-  ): void {
+  private appendRow(row: Omit<Row, 'y'>): void {
+    const { height } = STYLES[row.styleName];
+    this.reserveSpace(height);
+    this.pageRows.push({ ...row, y: this.y });
+    this.y += height;
+  }
+
+  private drawRow({ columns, cells, styleName, y: top, isShaded }: Row): void {
     const { font, size, color, height } = STYLES[styleName];
-    if (styleName !== this.styleName) {
-      this.document.font(font).fontSize(size).fillColor(color);
-      this.styleName = styleName;
+    if (isShaded) {
+      this.document.rect(MARGIN, top, CONTENT_WIDTH, height).fill(COLORS.band);
     }
-    const y = this.y + (height - size * 1.17) / 2;
+    this.document.font(font).fontSize(size).fillColor(color);
+    const y = top + (height - size * 1.17) / 2;
     let x = MARGIN;
     columns.forEach(({ width, isRightAligned }, index) => {
-      const text = (cells[index] ?? '').replace(/[\r\n\t]+/g, ' ');
+      // pdfkit caches shaped text by word, and splits words at plain spaces only.
+      const text = (cells[index] ?? '').replace(/[\r\n\t]+|\u00a0/g, ' ');
       if (isRightAligned) {
         const textX =
           x + width - CELL_PADDING - this.document.widthOfString(text);

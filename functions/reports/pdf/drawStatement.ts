@@ -8,14 +8,9 @@ import {
   formatSignedAmount,
   sumAmounts,
 } from '../../../domain/money';
-import {
-  FIGURES,
-  LINE_KINDS,
-  type BalanceLine,
-  type OperatorTransaction,
-} from '../../../domain/records';
+import { FIGURES, LINE_KINDS, type BalanceLine } from '../../../domain/records';
 import { getStockChange } from '../../../domain/transactions/transactionEffect';
-import type { StatementData } from '../statementData';
+import type { StatementData, StatementTransaction } from '../statementData';
 import { CONTENT_WIDTH, PdfWriter, type Column } from './PdfWriter';
 import { STATEMENT_TEXTS, type StatementTexts } from './statementTexts';
 
@@ -168,7 +163,7 @@ function drawMovements(sheet: Sheet): void {
 }
 
 function formatTransactionAmounts(
-  transactions: OperatorTransaction[],
+  transactions: StatementTransaction[],
   language: Language
 ): string[] {
   return [
