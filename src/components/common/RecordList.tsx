@@ -101,6 +101,7 @@ export function RecordList<T extends { id: string }>({
   header,
 }: RecordListProps<T>): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -123,7 +124,9 @@ export function RecordList<T extends { id: string }>({
       }
       ListEmptyComponent={<ListPlaceholder list={list} empty={empty} />}
       ListFooterComponent={<LoadMoreButton list={list} />}
-      onEndReached={list.error ? undefined : list.loadMore}
+      onScroll={() => setHasScrolled(true)}
+      // Otherwise a first page that ends near the screen's edge reads the second.
+      onEndReached={hasScrolled && !list.error ? list.loadMore : undefined}
       refreshing={isRefreshing}
       onRefresh={refreshList}
       // A record that arrives at the top must be seen, not scrolled past.
