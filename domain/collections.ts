@@ -32,3 +32,11 @@ export function indexById<T extends { id: string }>(
 ): Map<string, T> {
   return new Map(records.map((record) => [record.id, record]));
 }
+
+export function replaceById<T extends { id: string }>(
+  records: readonly T[],
+  replacements: readonly T[]
+): T[] {
+  const replacementsById = indexById(replacements);
+  return records.map((record) => replacementsById.get(record.id) ?? record);
+}

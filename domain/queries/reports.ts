@@ -9,7 +9,7 @@ import {
   type QuerySpec,
 } from './querySpec';
 
-const PERIOD_PAGE_SIZE = 12;
+const PERIOD_PAGE_SIZE = 8;
 const NETWORK_PAGE_SIZE = 100;
 const LINE_BATCH_SIZE = 5_000;
 

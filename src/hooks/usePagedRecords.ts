@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { indexById } from '../../domain/collections';
+import { indexById, replaceById } from '../../domain/collections';
 import {
   getNextCursor,
   type Cursor,
@@ -26,6 +26,11 @@ export interface ListState<T> {
   isFetching: boolean;
   loadMore(): void;
   refresh(): Promise<unknown>;
+}
+
+export interface LiveList<T> extends ListState<T> {
+  /** Swaps newer copies in, keeping the order. */
+  replaceRecords(changed: T[]): void;
 }
 
 export function toListState<T>(query: UseQueryResult<T[]>): ListState<T> {
@@ -56,7 +61,7 @@ interface PagingOptions {
 export function usePagedRecords<Name extends CollectionName>(
   spec: PagedQuerySpec<Name>,
   { isLive = false, isEnabled = true, revision = 0 }: PagingOptions = {}
-): ListState<Collections[Name]> {
+): LiveList<Collections[Name]> {
   const { backend } = useServices();
   const queryClient = useQueryClient();
   const queryKey = [spec.collection, 'pages', spec, revision];
@@ -85,6 +90,16 @@ export function usePagedRecords<Name extends CollectionName>(
       if (query.hasNextPage && !query.isFetching) {
         query.fetchNextPage();
       }
+    },
+    replaceRecords: (changed) => {
+      queryClient.setQueryData<InfiniteData<Collections[Name][]>>(
+        queryKey,
+        (data) =>
+          data && {
+            ...data,
+            pages: data.pages.map((page) => replaceById(page, changed)),
+          }
+      );
     },
     refresh: () => {
       queryClient.setQueryData<InfiniteData<unknown>>(

@@ -29,7 +29,7 @@ export function useRecord<Name extends CollectionName>(
 export function useRecords<Name extends CollectionName>(
   collection: Name,
   spec: QuerySpec<Name> | null,
-  options: { staleTime?: number } = {}
+  options: { staleTime?: number; placeholderData?: Collections[Name][] } = {}
 ): UseQueryResult<Collections[Name][]> {
   const { backend } = useServices();
   return useScreenQuery({

@@ -37,19 +37,16 @@ function buildSampleFile() {
   };
 }
 
-/** Captures the dialog that each button of a detail page opens. */
+/** Every button of a detail page opens a dialog, which is captured and closed. */
 async function captureDialogs({ page, texts, capture }, pageName) {
   const buttons = await page
     .getByRole('main')
     .getByRole('button', { disabled: false })
-    .filter({ hasNotText: texts.console.shared.refresh })
     .all();
   for (const [index, button] of buttons.entries()) {
     await button.click();
-    if (await getDialog(page).count()) {
-      await capture(`console-${pageName}-dialog-${index + 1}`);
-      await getButton(getDialog(page), texts.common.close).click();
-    }
+    await capture(`console-${pageName}-dialog-${index + 1}`);
+    await getButton(getDialog(page), texts.common.close).click();
   }
 }
 

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   },
   wide: { maxWidth: 680 },
   header: { padding: spacing.sm, paddingLeft: spacing.xl },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

@@ -9,7 +9,8 @@ import {
 import { periodSchema } from '../../../domain/schemas';
 import { useFormatters, useToday, type FieldBinding } from '../../hooks';
 import { Chip } from './Chip';
-import { OptionDialog } from './OptionDialog';
+import { Dialog } from './Dialog';
+import { OptionList } from './OptionDialog';
 import { PeriodDialog } from './PeriodDialog';
 
 export function PeriodChip({
@@ -45,6 +46,7 @@ export function PeriodChip({
     if (preset === undefined) {
       setOpenDialog('custom');
     } else {
+      closeDialog();
       onChange(preset.period);
     }
   }
@@ -61,21 +63,22 @@ export function PeriodChip({
         isSelected={value !== null}
         onPress={() => setOpenDialog('presets')}
       />
-      {openDialog === 'presets' && (
-        <OptionDialog
-          title={t('periods.title')}
-          options={labels.map((label) => ({ value: label, label }))}
-          value={selected?.label ?? t('periods.custom')}
-          onSelect={selectPreset}
-          onDismiss={closeDialog}
-        />
-      )}
-      {openDialog === 'custom' && (
-        <PeriodDialog
-          schema={periodSchema}
-          onSelect={onChange}
-          onDismiss={closeDialog}
-        />
+      {openDialog && (
+        <Dialog title={t('periods.title')} onDismiss={closeDialog}>
+          <OptionList
+            options={labels.map((label) => ({ value: label, label }))}
+            value={selected?.label ?? t('periods.custom')}
+            onSelect={selectPreset}
+          />
+          {/* Nested, because iOS presents only one of two sibling modals. */}
+          {openDialog === 'custom' && (
+            <PeriodDialog
+              schema={periodSchema}
+              onSelect={onChange}
+              onDismiss={closeDialog}
+            />
+          )}
+        </Dialog>
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { buildAgentAffiliationsQuery } from '../../../domain/queries/affiliations';
 import { buildAffiliationHistoryQuery } from '../../../domain/queries/reports';
 import type { Affiliation } from '../../../domain/records';
 import { isSupervisor } from '../../../domain/scope';
@@ -95,10 +96,15 @@ export function StatementsScreen(): ReactElement {
   );
   const agentId = chosenAgentId ?? firstAgent.records?.[0]?.id ?? '';
   const [selected, setSelected] = useState<StatementRequest>();
+  // Home's cached page stands in, so the months load in the first round trip.
+  const { records: placeholderData } = usePagedRecords(
+    buildAgentAffiliationsQuery(actor, agentId),
+    { isEnabled: false, isLive: !isSupervisor(actor) }
+  );
   const affiliationsQuery = useRecords(
     'affiliations',
     agentId === '' ? null : buildAffiliationHistoryQuery(actor, agentId),
-    { staleTime: Infinity }
+    { staleTime: Infinity, placeholderData }
   );
   const openStatement = isSplitView
     ? setSelected

@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { replaceById } from '../../../../domain/collections';
 import {
   buildAffiliationsByIdQuery,
   buildAffiliationSearchQuery,
@@ -8,17 +10,19 @@ import {
   useScreenQuery,
   useServices,
   useSession,
-  type ListState,
+  type LiveList,
 } from '../../../hooks';
 
 /** Finds one page of affiliations by agent or point of sale. Empty text reads nothing. */
 export function useAffiliationSearch(
   searchText: string
-): ListState<Affiliation> {
+): LiveList<Affiliation> {
   const { backend } = useServices();
   const { actor } = useSession();
+  const queryClient = useQueryClient();
+  const queryKey = ['affiliations', 'search', searchText] as const;
   const query = useScreenQuery({
-    queryKey: ['affiliations', 'list', searchText],
+    queryKey,
     enabled: searchText !== '',
     queryFn: async () => {
       const entries = await backend.listRecords(
@@ -30,5 +34,13 @@ export function useAffiliationSearch(
         : backend.listRecords(buildAffiliationsByIdQuery(actor, ids));
     },
   });
-  return toListState(query);
+  return {
+    ...toListState(query),
+    replaceRecords: (changed) => {
+      queryClient.setQueryData<Affiliation[]>(
+        queryKey,
+        (matches) => matches && replaceById(matches, changed)
+      );
+    },
+  };
 }

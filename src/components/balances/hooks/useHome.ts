@@ -37,7 +37,7 @@ export function useHome(): Home {
   const isSearching = searchText !== '';
   const list = isSearching ? matches : pages;
 
-  useLiveBalances(list.records ?? []);
+  useLiveBalances(list);
   const checkedAtMs = usePeriodicRefresh(pages.records ?? []);
 
   return {

@@ -1,4 +1,4 @@
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useDebouncedCallback } from 'use-debounce';
 import { getLatest } from '../../../../domain/calendar';
 import { chunk } from '../../../../domain/collections';
@@ -7,7 +7,12 @@ import {
   buildChangedAffiliationsQuery,
 } from '../../../../domain/queries/affiliations';
 import type { Affiliation } from '../../../../domain/records';
-import { useInvalidation, useRecordListener, useSession } from '../../../hooks';
+import {
+  useInvalidation,
+  useRecordListener,
+  useSession,
+  type LiveList,
+} from '../../../hooks';
 import { SCOPE_TOTALS_KEY } from './useScopeTotals';
 
 const RELOAD_DEBOUNCE_MS = 500;
@@ -16,7 +21,7 @@ const RELOAD_DEBOUNCE_MS = 500;
  * Replaces loaded affiliations in place as they change. Each listener asks only
  * for changes since its page was read, so attaching it transfers no document.
  */
-export function useLiveBalances(affiliations: Affiliation[]): void {
+export function useLiveBalances(list: LiveList<Affiliation>): void {
   const { actor } = useSession();
   const queryClient = useQueryClient();
   const invalidateCollections = useInvalidation();
@@ -25,7 +30,7 @@ export function useLiveBalances(affiliations: Affiliation[]): void {
     invalidateCollections(['movements', 'transactions', 'monthTotals']);
   }, RELOAD_DEBOUNCE_MS);
 
-  const specs = chunk(affiliations, AFFILIATION_PAGE_SIZE).map((page) =>
+  const specs = chunk(list.records ?? [], AFFILIATION_PAGE_SIZE).map((page) =>
     buildChangedAffiliationsQuery(
       actor,
       page.map((affiliation) => affiliation.id),
@@ -37,18 +42,7 @@ export function useLiveBalances(affiliations: Affiliation[]): void {
     if (changed.length === 0) {
       return;
     }
-    const replaceChanged = (page: Affiliation[]): Affiliation[] =>
-      page.map(
-        (loaded) => changed.find(({ id }) => id === loaded.id) ?? loaded
-      );
-    queryClient.setQueriesData<InfiniteData<Affiliation[]>>(
-      { queryKey: ['affiliations', 'pages'] },
-      (data) => data && { ...data, pages: data.pages.map(replaceChanged) }
-    );
-    queryClient.setQueriesData<Affiliation[]>(
-      { queryKey: ['affiliations', 'list'] },
-      (page) => page && replaceChanged(page)
-    );
+    list.replaceRecords(changed);
     reloadDependents();
   });
 }

@@ -112,6 +112,28 @@ export function BatchValidationDialog({
     );
   }
 
+  /** Counts the checked movements above it, so that limits apply to the whole batch. */
+  function projectEarlierMovements(
+    movement: Movement
+  ): Affiliation | undefined {
+    const affiliation = affiliations.find(
+      ({ id }) => id === movement.affiliationId
+    );
+    const earlierMovements = movements
+      .slice(0, movements.indexOf(movement))
+      .filter(
+        ({ id, affiliationId }) =>
+          affiliationId === affiliation?.id && movementIds.includes(id)
+      );
+    return (
+      affiliation &&
+      earlierMovements.reduce(
+        (projected, earlier) => projectMovement(projected, earlier),
+        affiliation
+      )
+    );
+  }
+
   const areAllChecked = movementIds.length === movements.length;
   const footer = (
     <>
@@ -139,9 +161,7 @@ export function BatchValidationDialog({
         <Candidate
           key={movement.id}
           movement={movement}
-          affiliation={affiliations.find(
-            ({ id }) => id === movement.affiliationId
-          )}
+          affiliation={projectEarlierMovements(movement)}
           isChecked={movementIds.includes(movement.id)}
           onToggle={() => setMovementIds(toggleItem(movementIds, movement.id))}
         />
