@@ -14,7 +14,6 @@ export const HISTORY_DAY_COUNT = 62;
 export const OPENING_STOCK = 3_000_000;
 
 const RESUPPLY_BELOW_STOCK = 2_000_000;
-const RETURN_ABOVE_STOCK = 7_000_000;
 const SUNDAY = 7;
 
 export interface PlannedEvent {
@@ -67,7 +66,10 @@ export function planActivity(seed: string, today: Day): PlannedEvent[] {
         cash -= stockChange;
       }
     }
-    if (stock > RETURN_ABOVE_STOCK) {
+    if (
+      stock > OPENING_STOCK &&
+      !events.some(({ type }) => type === 'return')
+    ) {
       addEvent('return', 17, 1_000_000);
       stock -= 1_000_000;
     }

@@ -55,10 +55,15 @@ export async function startEmulatorProcess(
     }
   );
   const exited = once(child, 'exit');
-  registerCleanup(() => {
-    child.kill('SIGINT');
+  function stopEmulators(): Promise<unknown> {
+    if (!child.killed) {
+      child.kill('SIGINT');
+    }
     return exited;
-  });
+  }
+  registerCleanup(stopEmulators);
+  // On SIGTERM, Vite exits the process before the cleanups have finished.
+  process.once('exit', stopEmulators);
 
   await new Promise<void>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {

@@ -14,22 +14,18 @@ import {
 } from '../../functions/field/updateTicket';
 import { POSITION } from '../support/field';
 import { createIsolatedContext, createTestNetwork } from '../support/network';
+import { setUpNetwork } from '../support/networkFixture';
 import { getOutcome } from '../support/refusals';
 import { buildRow, buildSupply } from '../support/rows';
 
 const MONDAY_MORNING = new Date('2025-03-10T10:00Z');
 const MONDAY_EVENING = new Date('2025-03-10T20:00Z');
 
-let network;
-
-beforeEach(async () => {
-  network = await createTestNetwork(
-    withClock(createIsolatedContext(), MONDAY_MORNING),
-    {
-      agent: { workingHours: [{ weekday: 1, start: '08:00', end: '18:00' }] },
-    }
-  );
-});
+const network = setUpNetwork(() =>
+  createTestNetwork(withClock(createIsolatedContext(), MONDAY_MORNING), {
+    agent: { workingHours: [{ weekday: 1, start: '08:00', end: '18:00' }] },
+  })
+);
 
 function getDaysLater(dayCount) {
   return new Date(MONDAY_MORNING.getTime() + dayCount * DAY_MS);

@@ -3,14 +3,13 @@ import {
   verifyNetwork,
   verifyNetworkChanges,
 } from '../../functions/verification/verifyNetwork';
-import { createTestNetwork } from '../support/network';
+import { setUpNetwork } from '../support/networkFixture';
 import { buildRow } from '../support/rows';
 
-let network;
+const network = setUpNetwork();
 let handoverLine;
 
 beforeEach(async () => {
-  network = await createTestNetwork();
   await network.importRows([buildRow({ commission: '190.00' })]);
   const { id } = await network.addValidatedMovement({
     type: 'cashHandover',

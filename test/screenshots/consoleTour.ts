@@ -37,11 +37,12 @@ function buildSampleFile() {
   };
 }
 
-/** Every button of a detail page opens a dialog, which is captured and closed. */
+/** Captures the dialog that each button of a detail page opens. */
 async function captureDialogs({ page, texts, capture }, pageName) {
   const buttons = await page
     .getByRole('main')
     .getByRole('button', { disabled: false })
+    .filter({ hasNotText: texts.console.affiliation.viewAgent })
     .all();
   for (const [index, button] of buttons.entries()) {
     await button.click();

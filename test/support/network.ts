@@ -27,6 +27,14 @@ export function createSecondInstance(context) {
   };
 }
 
+export async function clearDatabase({ projectId }) {
+  const url = `http://${getTestStack().firestoreHost}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) {
+    throw new Error(`Clearing ${projectId} returned HTTP ${response.status}`);
+  }
+}
+
 export function createPhoneNumber() {
   return `62${randomInt(1_000_000, 10_000_000)}`;
 }

@@ -6,6 +6,7 @@ import {
   createIsolatedContext,
   createTestNetwork,
 } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { readOperatorBytes } from '../../support/operatorFiles';
 
 const ORANGE_FILE = readOperatorBytes(
@@ -17,13 +18,11 @@ const AFTER_IMPORT = {
   savings: '50489',
 };
 
-let network;
-
-beforeEach(async () => {
-  network = await createTestNetwork(
+const network = setUpNetwork(() =>
+  createTestNetwork(
     withClock(createIsolatedContext(), new Date('2027-01-06T08:00Z'))
-  );
-});
+  )
+);
 
 function importOrangeFile() {
   return network.importRows(ORANGE_FILE.rows, ORANGE_FILE.accounts);

@@ -6,7 +6,7 @@ import {
   dismissTransfer,
   markOwnTransfer,
 } from '../../../functions/transactions/settleTransfer';
-import { createTestNetwork } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { getOutcome } from '../../support/refusals';
 import { buildAccount, buildSupply } from '../../support/rows';
 
@@ -17,11 +17,7 @@ const SUPPLY = buildSupply({
 const TOP_UP = { type: 'topUp', amount: '5000000', at: '2025-03-10T08:00Z' };
 const NEXT_DAY_TOP_UP = { ...TOP_UP, at: '2025-03-11T08:00Z' };
 
-let network;
-
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 
 async function getTransfer() {
   const [transfer] = await network.listRecords('transactions', {

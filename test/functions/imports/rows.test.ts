@@ -13,7 +13,8 @@ import {
   acceptConflictingRow,
   discardConflictingRow,
 } from '../../../functions/transactions/settleConflict';
-import { createSecondInstance, createTestNetwork } from '../../support/network';
+import { createSecondInstance } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { getOutcome } from '../../support/refusals';
 import { buildRow } from '../../support/rows';
 
@@ -24,11 +25,7 @@ const FIGURES_AFTER_250_ROWS = {
   savings: '50387',
 };
 
-let network;
-
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 
 function buildRows(rowCount) {
   return Array.from({ length: rowCount }, () =>

@@ -8,16 +8,13 @@ import { rejectMovement } from '../../../functions/movements/rejectMovement';
 import { validateMovement } from '../../../functions/movements/validateMovement';
 import { validateMovements } from '../../../functions/movements/validateMovements';
 import { withdrawMovement } from '../../../functions/movements/withdrawMovement';
-import { createSecondInstance, createTestNetwork } from '../../support/network';
+import { createSecondInstance } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { countParallelOutcomes, getOutcome } from '../../support/refusals';
 
 const TOP_UP = { type: 'topUp', amount: '500000' };
 
-let network;
-
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 
 function runOn(movement, runUseCase, actor, context = network.context) {
   return runUseCase(context, actor, {

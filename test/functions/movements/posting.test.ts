@@ -4,6 +4,7 @@ import {
   createTestNetwork,
   OPENED_AT,
 } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { countParallelOutcomes, getOutcome } from '../../support/refusals';
 
 const OPENING = { uvStock: '3000000', cashDebt: '2000000', savings: '50000' };
@@ -13,11 +14,7 @@ const COMMISSION = {
   amount: '10000',
 };
 
-let network;
-
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 
 function buildAdjustment(figure, direction) {
   return {
