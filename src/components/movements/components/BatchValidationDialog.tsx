@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ValidationOutcome } from '../../../../domain/api/movements';
 import { toggleItem } from '../../../../domain/collections';
+import { projectMovement } from '../../../../domain/movements/movementEffect';
 import type { Affiliation, Movement } from '../../../../domain/records';
 import { Refusal } from '../../../../domain/refusal';
 import { useErrorText, useOperation } from '../../../hooks';
