@@ -7,11 +7,12 @@ import { requireRecord } from '../../functions/services/database';
 export async function tickTask(
   context: ServerContext,
   taskId: string,
-  done: boolean
+  done: boolean,
+  deviceId = ''
 ): Promise<TaskTick> {
   const reference = context.database.getReference('tasks', taskId);
   const at = context.getNow();
-  await reference.update({ done, doneAt: done ? at : null });
+  await reference.update({ done, doneAt: done ? at : null, deviceId });
   const tick = {
     eventId: randomUUID(),
     at,

@@ -116,7 +116,7 @@ async function addTasks(
       dueDate: addDays(today, dueInDays),
     });
     if (done) {
-      await tickTask(context, taskId, true);
+      await tickTask(context, taskId, true, agent.deviceId);
     }
   }
 }

@@ -13,7 +13,7 @@ export const MAX_SIM_COUNT = 20;
 // Catches a mistyped year, which would add every month since to the books.
 const EARLIEST_OPENING = new Date('2000-01-01T00:00:00Z');
 
-export const basisPointsSchema = v.pipe(
+const basisPointsSchema = v.pipe(
   v.number('percentageInvalid'),
   v.integer('percentageInvalid'),
   v.minValue(0, 'percentageInvalid'),

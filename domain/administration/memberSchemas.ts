@@ -11,12 +11,12 @@ import { ROLES } from '../scope';
 export const MAX_SLOT_COUNT = 28;
 
 // Limited to what every phone keyboard types the same way.
-export const newLoginSchema = v.pipe(
+const newLoginSchema = v.pipe(
   loginSchema,
   v.regex(/^[a-z0-9][a-z0-9._@-]*$/, 'loginInvalid')
 );
 
-export const emailSchema = v.pipe(nameSchema, v.email('emailInvalid'));
+const emailSchema = v.pipe(nameSchema, v.email('emailInvalid'));
 
 const contactSchema = v.variant('channel', [
   v.object({ channel: v.literal('email'), address: emailSchema }),

@@ -22,7 +22,7 @@ export function canActOnBalance(
   );
 }
 
-export function isParty(principal: Principal, movement: Movement): boolean {
+function isParty(principal: Principal, movement: Movement): boolean {
   return movement.partyIds.includes(principal.userId);
 }
 

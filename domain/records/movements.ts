@@ -16,8 +16,7 @@ export const MOVEMENT_TYPES = [
 ] as const;
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
 
-export const MOVEMENT_STATUSES = ['pending', 'validated', 'rejected'] as const;
-export type MovementStatus = (typeof MOVEMENT_STATUSES)[number];
+export type MovementStatus = 'pending' | 'validated' | 'rejected';
 
 export const ADJUSTMENT_DIRECTIONS = ['increase', 'decrease'] as const;
 

@@ -72,7 +72,7 @@ export function readDay(field: Field): Day {
 }
 
 /** Returns `HH:mm:ss`. */
-export function readTimeOfDay(field: Field): string {
+function readTimeOfDay(field: Field): string {
   const cell = resolveSerial(field);
   const text = typeof cell === 'object' ? cell.time : getCellText(cell);
   return requireTime(text ?? '', field);

@@ -15,7 +15,8 @@ export async function createTicket(
 ): Promise<Result<'createTicket'>> {
   const { database } = context;
   const { userId, userName } = session;
-  const id = deriveId('ticket', userId, requestId);
+  // A draft that is rewritten after a lost response is another ticket.
+  const id = deriveId('ticket', userId, requestId, posId, title, description);
   const allowedPosition =
     position && (await isWorkingNow(context, session)) ? position : null;
 

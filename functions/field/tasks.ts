@@ -16,7 +16,14 @@ export async function createTask(
 ): Promise<Result<'createTask'>> {
   assertSupervisor(actor);
   const { database } = context;
-  const id = deriveId('task', actor.userId, requestId);
+  const id = deriveId(
+    'task',
+    actor.userId,
+    requestId,
+    assigneeId,
+    title,
+    dueDate
+  );
   await database.runTransaction(id, async (transaction) => {
     const [existing, assigneeSnapshot] = await Promise.all([
       transaction.get(database.getReference('tasks', id)),

@@ -38,11 +38,11 @@ function addCheckIn(now = MONDAY_MORNING, requestId = randomUUID()) {
   });
 }
 
-function addTicket(now = MONDAY_MORNING) {
+function addTicket(now = MONDAY_MORNING, title = 'Sign') {
   const input = {
     requestId: 'r1',
     posId: network.posId,
-    title: 'Sign',
+    title,
     description: '',
     position: POSITION,
   };
@@ -111,6 +111,12 @@ describe('a ticket', () => {
     await addTicket(MONDAY_EVENING);
     expect(await network.listRecords('tickets')).toHaveLength(1);
     expect(await listCollectionsWithPosition()).toEqual([]);
+  });
+
+  test('rewritten under the same requestId is not lost', async () => {
+    await addTicket();
+    await addTicket(MONDAY_MORNING, 'Another problem');
+    expect(await network.listRecords('tickets')).toHaveLength(2);
   });
 
   test('is not assigned by an agent', async () => {

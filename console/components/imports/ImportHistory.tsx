@@ -43,7 +43,6 @@ export function ImportHistory(): ReactElement {
     {
       title: t('console:imports.rows'),
       weight: 0.6,
-      isRightAligned: true,
       renderCell: ({ rowCount }) => formatCount(rowCount),
     },
     {

@@ -1,16 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { addMonths, listMonths } from '../../../domain/calendar';
+import { StyleSheet } from 'react-native';
+import { addMonths } from '../../../domain/calendar';
 import { FIGURES, type Figure } from '../../../domain/records';
+import { spacing } from '../../../src/App.styles';
 import {
   AppText,
   Button,
   Chip,
   EmptyState,
   ErrorNotice,
-  FilterChip,
+  MonthChip,
   QueryView,
   Row,
+  Stack,
 } from '../../../src/components/common';
 import { useFormatters, useToday } from '../../../src/hooks';
 import { joinParts } from '../../../src/utils/text';
@@ -39,9 +42,9 @@ function SectionTable({
   const { formatAmount } = useFormatters();
   const nameColumn: Column<ReportLine> = {
     title: nameTitles[0] ?? '',
-    weight: 1.7,
+    weight: 2,
     renderCell: ({ names: [name, ...details] }) => (
-      <>
+      <Stack style={styles.names}>
         <AppText variant="label" isStrong>
           {name}
         </AppText>
@@ -50,7 +53,7 @@ function SectionTable({
             {joinParts(...details)}
           </AppText>
         )}
-      </>
+      </Stack>
     ),
   };
   const amountColumns = [
@@ -74,7 +77,6 @@ function SectionTable({
 
 export function MonthEndPage(): ReactElement {
   const t = useConsoleText();
-  const { formatMonth } = useFormatters();
   const { currentMonth } = useToday();
   const [month, setMonth] = useState(addMonths(currentMonth, -1));
   const [figure, setFigure] = useState<Figure>('cashDebt');
@@ -86,10 +88,6 @@ export function MonthEndPage(): ReactElement {
         buildMonthEndSheets(query.data ?? [], t)
       ),
   });
-  const months = listMonths(
-    addMonths(currentMonth, -LISTED_MONTH_COUNT),
-    currentMonth
-  );
 
   const actions = (
     <>
@@ -116,12 +114,8 @@ export function MonthEndPage(): ReactElement {
     >
       <ErrorNotice error={exportReport.error ?? (query.data && query.error)} />
       <Row isWrapping>
-        <FilterChip
-          label={t('common.month')}
-          options={months.map((value) => ({
-            value,
-            label: formatMonth(value),
-          }))}
+        <MonthChip
+          firstMonth={addMonths(currentMonth, -LISTED_MONTH_COUNT)}
           value={month}
           onChange={setMonth}
         />
@@ -151,3 +145,7 @@ export function MonthEndPage(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { paddingVertical: spacing.sm },
+});

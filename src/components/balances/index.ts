@@ -1,4 +1,3 @@
 export { BalanceDetail } from './components/BalanceDetail';
 export { HomeScreen } from './components/HomeScreen';
-export { SimList } from './components/SimList';
 export { useAffiliationSearch } from './hooks/useAffiliationSearch';

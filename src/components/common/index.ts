@@ -15,6 +15,7 @@ export * from './FilterChip';
 export * from './LargeAmount';
 export * from './Layout';
 export * from './ListItem';
+export * from './MonthChip';
 export * from './Notice';
 export * from './OptionDialog';
 export * from './PeriodChip';

@@ -1,6 +1,5 @@
 export { MovementDetail } from './components/MovementDetail';
 export { MovementFormScreen } from './components/MovementFormScreen';
-export { MovementItem } from './components/MovementItem';
 export { MovementsScreen } from './components/MovementsScreen';
 export { useDecidableCount } from './hooks/useDecidableCount';
 export { useUnconfirmedMovement } from './hooks/useMovementDraft';

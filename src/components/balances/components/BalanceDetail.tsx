@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getMonth, listMonths } from '../../../../domain/calendar';
+import { getMonth } from '../../../../domain/calendar';
 import { buildLinePageQuery } from '../../../../domain/queries/ledger';
 import {
   FIGURES,
@@ -9,7 +9,6 @@ import {
   type LineKind,
 } from '../../../../domain/records';
 import {
-  useFormatters,
   useInvalidation,
   useLiveRecord,
   usePagedRecords,
@@ -18,7 +17,7 @@ import {
 import { joinParts } from '../../../utils/text';
 import {
   DetailScreen,
-  FilterChip,
+  MonthChip,
   RecordList,
   Row,
   Screen,
@@ -37,7 +36,6 @@ function BalanceView({
   affiliation: Affiliation;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
   const { currentMonth } = useToday();
   const invalidateCollections = useInvalidation();
   const [month, setMonth] = useState(currentMonth);
@@ -46,10 +44,6 @@ function BalanceView({
   const lines = usePagedRecords(
     buildLinePageQuery({ affiliation, month, figure, kind }),
     { revision: affiliation.version }
-  );
-  const months = listMonths(
-    getMonth(affiliation.openedAt, affiliation.timezone),
-    currentMonth
   );
 
   function selectFigure(selectedFigure: Figure): void {
@@ -73,12 +67,8 @@ function BalanceView({
         onSelectKind={setKind}
       >
         <Row>
-          <FilterChip
-            label={t('common.month')}
-            options={months.map((value) => ({
-              value,
-              label: formatMonth(value),
-            }))}
+          <MonthChip
+            firstMonth={getMonth(affiliation.openedAt, affiliation.timezone)}
             value={month}
             onChange={setMonth}
           />
