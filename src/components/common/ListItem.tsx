@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getTint, spacing, type Tone } from '../../App.styles';
+import { radius, spacing, type Tone } from '../../App.styles';
 import { usePalette } from '../../hooks';
 import { IconDisc, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -39,7 +39,10 @@ export function ListItem({
   const style = [
     styles.item,
     { borderColor: palette.divider },
-    isSelected && { backgroundColor: getTint(palette.accent) },
+    isSelected && [
+      styles.selected,
+      { backgroundColor: palette.card, borderColor: palette.accent },
+    ],
   ];
   const content = (
     <Row gap="md">
@@ -94,6 +97,13 @@ const styles = StyleSheet.create({
   item: {
     paddingVertical: spacing.md,
     borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  selected: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm - 1,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderBottomWidth: 1,
   },
   title: { flexShrink: 1 },
   subtitle: { flex: 1, paddingVertical: 2 },
