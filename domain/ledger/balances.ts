@@ -1,3 +1,4 @@
+import { getLatest } from '../calendar';
 import { toSafeInteger } from '../money';
 import type { Affiliation, SimBalance } from '../records';
 import { sumEntries, type Posting } from './posting';
@@ -23,6 +24,7 @@ function addStock(sim: SimBalance, amount: bigint, at: Date): SimBalance {
   return {
     ...sim,
     uvStock: (BigInt(sim.uvStock) + amount).toString(),
+    lastLineAt: getLatest(sim.lastLineAt, at),
     // A line dated before the operator's balance changes the books at that time.
     operatorGap:
       gap && at < gap.at

@@ -1,6 +1,6 @@
 import type { Month } from '../calendar';
 import { sumAmounts, type Amount } from '../money';
-import type { Figure, LineKind } from '../records';
+import type { Figure, LineKind, MonthTotal } from '../records';
 
 /** The kinds of line that each figure can have. */
 export const FIGURE_KINDS: Record<Figure, readonly LineKind[]> = {
@@ -26,18 +26,35 @@ export function getMonthTotalId(affiliationId: string, month: Month): string {
   return `${affiliationId}_${month}`;
 }
 
+export function listKindTotals(
+  total: MonthTotal | undefined,
+  figure: Figure
+): KindTotal[] {
+  return FIGURE_KINDS[figure].map((kind) => ({
+    kind,
+    amount: String(total?.kinds[figure]?.[kind] ?? 0),
+  }));
+}
+
+export function addBroughtForward(
+  totals: readonly KindTotal[],
+  broughtForward: bigint
+): KindTotal[] {
+  return totals.map(({ kind, amount }) => ({
+    kind,
+    amount:
+      kind === 'opening'
+        ? (broughtForward + BigInt(amount)).toString()
+        : amount,
+  }));
+}
+
 export function buildBreakdown(
   earlierMonthsTotal: Amount,
   lineTotals: readonly KindTotal[],
   storedClosing: Amount
 ): Breakdown {
-  const rows = lineTotals.map(({ kind, amount }) => ({
-    kind,
-    amount:
-      kind === 'opening'
-        ? sumAmounts([earlierMonthsTotal, amount]).toString()
-        : amount,
-  }));
+  const rows = addBroughtForward(lineTotals, BigInt(earlierMonthsTotal));
   const closing = sumAmounts(rows.map((row) => row.amount)).toString();
   return { rows, closing, storedClosing };
 }

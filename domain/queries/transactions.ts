@@ -151,6 +151,21 @@ export function buildUnpairedMovementsQuery(
   };
 }
 
+export function buildRecentUnpairedQuery(
+  simId: string,
+  from: Date
+): QuerySpec<'movements'> {
+  return {
+    collection: 'movements',
+    filters: [
+      ['simId', '==', simId],
+      ['unpaired', '==', true],
+      ['createdAt', '>=', from],
+    ],
+    orderBy: ['createdAt', 'desc'],
+  };
+}
+
 export function buildTransactionLinesQuery(
   transactionId: string
 ): QuerySpec<'balanceLines'> {

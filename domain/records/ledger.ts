@@ -37,6 +37,8 @@ export interface SimBalance {
   msisdnMasked: string;
   uvStock: Amount;
   closed: boolean;
+  /** The date of its latest stock line. */
+  lastLineAt: Date | null;
   /** The latest time that the operator's data reaches. */
   operatorDataAt: Date | null;
   /** The operator's closing balance minus the books' at that time. */

@@ -12,7 +12,7 @@ import type { CoveredAccount } from '../../domain/transactions/rowSchema';
 import type { ServerContext } from '../context';
 import { runLedgerTransaction, type Ledger } from '../ledger/Ledger';
 import { mapConcurrently } from '../services/concurrency';
-import { reconcileSim } from '../transactions/reconcileSim';
+import { markMissingMovements } from '../transactions/reconcileSim';
 import { loadHoldings } from './holdings';
 
 async function computeGap(
@@ -21,9 +21,10 @@ async function computeGap(
   closingBalance: string,
   at: Date
 ): Promise<SimBalance['operatorGap']> {
-  const laterChange = await database.sumLines(
-    buildLaterStockLinesQuery(sim.id, at)
-  );
+  const laterChange =
+    sim.lastLineAt !== null && sim.lastLineAt >= at
+      ? await database.sumLines(buildLaterStockLinesQuery(sim.id, at))
+      : 0n;
   const stockThen = BigInt(sim.uvStock) - laterChange;
   return { amount: (BigInt(closingBalance) - stockThen).toString(), at };
 }
@@ -49,8 +50,8 @@ async function coverSim(
   const reference = context.database.getReference('operatorCoverages', simId);
   const storedRanges =
     (await ledger.transaction.get(reference)).data()?.ranges ?? [];
-  const coverage = mergeRanges([...storedRanges, range]);
-  ledger.transaction.set(reference, { id: simId, ranges: coverage });
+  const coverage = { id: simId, ranges: mergeRanges([...storedRanges, range]) };
+  ledger.transaction.set(reference, coverage);
   ledger.updateSim(simId, {
     operatorDataAt: getLatest(
       sim.operatorDataAt,
@@ -69,7 +70,7 @@ async function coverSim(
     );
     ledger.updateSim(simId, { operatorGap });
   }
-  await reconcileSim(context, ledger, { simId, range, coverage });
+  await markMissingMovements(context, ledger, coverage, range.from);
 }
 
 /** Records that every row of these accounts' periods has been loaded. */

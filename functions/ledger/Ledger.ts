@@ -98,6 +98,7 @@ export class Ledger {
       msisdnMasked,
       uvStock: '0',
       closed: false,
+      lastLineAt: null,
       operatorDataAt: null,
       operatorGap: null,
     });

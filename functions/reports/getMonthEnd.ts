@@ -8,8 +8,8 @@ import {
 } from '../../domain/calendar';
 import {
   buildBreakdown,
-  FIGURE_KINDS,
   getMonthTotalId,
+  listKindTotals,
   type Breakdown,
 } from '../../domain/ledger/breakdown';
 import { listOpenSims } from '../../domain/ledger/balances';
@@ -38,10 +38,7 @@ function buildMonthBreakdown(
 ): Breakdown {
   return buildBreakdown(
     opening.toString(),
-    FIGURE_KINDS[figure].map((kind) => ({
-      kind,
-      amount: String(total?.kinds[figure]?.[kind] ?? 0),
-    })),
+    listKindTotals(total, figure),
     (opening + BigInt(total?.[figure] ?? 0)).toString()
   );
 }

@@ -1,27 +1,22 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import { getInstant, getTimeRange, type Period } from '../../domain/calendar';
+import { getTimeRange, type Period } from '../../domain/calendar';
 import { groupBy, indexById } from '../../domain/collections';
-import { FIGURE_KINDS, type KindTotal } from '../../domain/ledger/breakdown';
+import type { KindTotal } from '../../domain/ledger/breakdown';
 import { MAX_STATEMENT_TRANSACTION_COUNT } from '../../domain/limits';
-import { sumAmounts } from '../../domain/money';
 import {
   buildNonTransactionLinesQuery,
-  buildPeriodLinesQuery,
   buildValidatedTransactionsQuery,
 } from '../../domain/queries/reports';
-import {
-  FIGURES,
-  type Affiliation,
-  type BalanceLine,
-  type Figure,
-  type Movement,
-  type OperatorTransaction,
-  type Statement,
+import type {
+  Affiliation,
+  BalanceLine,
+  Movement,
+  OperatorTransaction,
+  Statement,
 } from '../../domain/records';
 import { decodeRecord } from '../../domain/records/decodeRecord';
 import type { ServerContext } from '../context';
-import { sumEarlierMonths } from '../ledger/monthTotals';
-import { requireRecord, type Database } from '../services/database';
+import { requireRecord } from '../services/database';
+import { readStatementTotals, type StatementReader } from './statementTotals';
 
 // Selected in the query, because decoding time grows with the field count.
 const TRANSACTION_FIELDS = [
@@ -52,65 +47,11 @@ export interface StatementData {
   networkName: string;
   affiliation: Affiliation;
   period: Period;
-  /** In the order of FIGURES. `opening` includes the balance brought forward. */
   totals: KindTotal[][];
   events: StatementEvent[];
   /** Null when the period has too many to list. */
   transactions: StatementTransaction[] | null;
   generatedAt: Date;
-}
-
-interface StatementReader {
-  database: Database;
-  snapshot: Transaction;
-  affiliation: Affiliation;
-  period: Period;
-}
-
-async function readKindTotals({
-  database,
-  snapshot,
-  affiliation,
-  period,
-}: StatementReader): Promise<KindTotal[][]> {
-  const { id, timezone } = affiliation;
-  const range = getTimeRange(period, timezone);
-  const firstMonth = period.start.slice(0, 7);
-  const daysBefore = {
-    from: getInstant(`${firstMonth}-01`, '00:00', timezone),
-    until: range.from,
-  };
-  const earlierMonths = await sumEarlierMonths(
-    database,
-    id,
-    firstMonth,
-    snapshot
-  );
-
-  async function readFigureTotals(figure: Figure): Promise<KindTotal[]> {
-    const kinds = FIGURE_KINDS[figure];
-    const sumKinds = (summedRange: typeof range): Promise<bigint[]> =>
-      Promise.all(
-        kinds.map((kind) =>
-          database.sumLines(
-            buildPeriodLinesQuery(id, summedRange, figure, kind),
-            snapshot
-          )
-        )
-      );
-    const [earlierDays, periodSums] = await Promise.all([
-      daysBefore.from < daysBefore.until ? sumKinds(daysBefore) : [],
-      sumKinds(range),
-    ]);
-    const broughtForward = earlierMonths[figure] + sumAmounts(earlierDays);
-    return kinds.map((kind, index) => ({
-      kind,
-      amount: (
-        (periodSums[index] ?? 0n) + (kind === 'opening' ? broughtForward : 0n)
-      ).toString(),
-    }));
-  }
-  return Promise.all(FIGURES.map(readFigureTotals));
 }
 
 async function readEvents({
@@ -192,7 +133,7 @@ export function readStatementData(
       snapshot.get(database.getReference('workspaces', statement.networkId)),
       readEvents(reader),
       readTransactions(reader),
-      readKindTotals(reader),
+      readStatementTotals(reader),
     ]);
     const networkName = requireRecord(workspace).name;
     return {

@@ -15,7 +15,7 @@ import type { Link } from '../../domain/transactions/pairing';
 import type { Database } from '../services/database';
 
 // Reaches a record's candidates, and the records that compete for them.
-const POOL_MARGIN_MS = 2 * DAY_MS;
+export const POOL_MARGIN_MS = 2 * DAY_MS;
 const LONGEST_DAY_MS = 25 * HOUR_MS;
 
 /** Whether the pool of `range` holds every candidate of a record dated `time`. */

@@ -1,7 +1,8 @@
-import type { TimeRange } from '../../domain/calendar';
+import { addMilliseconds, type TimeRange } from '../../domain/calendar';
 import { getMovementTime } from '../../domain/movements/movementEffect';
 import { MOVEMENT_DEFINITIONS } from '../../domain/movements/movementTypes';
-import type { Movement } from '../../domain/records';
+import { buildRecentUnpairedQuery } from '../../domain/queries/transactions';
+import type { Movement, OperatorCoverage } from '../../domain/records';
 import { getPairingWindow, type Link } from '../../domain/transactions/pairing';
 import {
   reconcile,
@@ -9,14 +10,17 @@ import {
 } from '../../domain/transactions/reconciliation';
 import type { ServerContext } from '../context';
 import type { Ledger } from '../ledger/Ledger';
-import { holdsCandidates, loadPairingPool } from './pairingPool';
+import {
+  holdsCandidates,
+  loadPairingPool,
+  POOL_MARGIN_MS,
+} from './pairingPool';
 import { writeTransaction } from './transactionWrites';
 
-/** `transfers`, `movements` and `coverage` are what the transaction is about to commit. */
+/** `transfers` and `movements` are what the transaction is about to commit. */
 interface SimChange extends Partial<Link> {
   simId: string;
   range: TimeRange;
-  coverage?: TimeRange[];
 }
 
 function writeReconciliation(
@@ -48,14 +52,14 @@ function listChangedTimes(pool: Link, changes: Reconciliation): Date[] {
 export async function reconcileSim(
   context: ServerContext,
   ledger: Ledger,
-  { simId, range, coverage, transfers = [], movements = [] }: SimChange
+  { simId, range, transfers = [], movements = [] }: SimChange
 ): Promise<void> {
   const { database } = context;
   const [initialPool, storedCoverage] = await Promise.all([
     loadPairingPool(database, simId, range, { transfers, movements }),
-    coverage ? undefined : database.getRecord('operatorCoverages', simId),
+    database.getRecord('operatorCoverages', simId),
   ]);
-  const ranges = coverage ?? storedCoverage?.ranges ?? [];
+  const ranges = storedCoverage?.ranges ?? [];
 
   // A record that loses its pair may take another outside the pool, and so on.
   async function reconcilePool(
@@ -81,6 +85,27 @@ export async function reconcileSim(
     context,
     ledger,
     await reconcilePool(initialPool, [range])
+  );
+}
+
+/** Marks the unpaired movements whose window new coverage from `from` completes. */
+export async function markMissingMovements(
+  context: ServerContext,
+  ledger: Ledger,
+  coverage: OperatorCoverage,
+  from: Date
+): Promise<void> {
+  const movements = await context.database.listRecords(
+    buildRecentUnpairedQuery(
+      coverage.id,
+      addMilliseconds(from, -POOL_MARGIN_MS)
+    )
+  );
+  const { timezone } = ledger.affiliation;
+  writeReconciliation(
+    context,
+    ledger,
+    reconcile({ transfers: [], movements }, coverage.ranges, timezone)
   );
 }
 

@@ -108,6 +108,7 @@ export const ARGUMENT_CHOICES = {
   buildPeriodLinesQuery: [VALUE, RANGE, VALUE, VALUE],
   buildPointOfSaleNameQuery: [ONE_RECORD, VALUE, VALUE],
   buildPointOfSalePageQuery: [ONE_RECORD, SEARCH, OPTIONAL],
+  buildRecentUnpairedQuery: [VALUE, VALUE],
   buildSameAmountQuery: [PRINCIPAL, ONE_RECORD, RANGE],
   buildSimMovementsQuery: [VALUE, RANGE],
   buildTaskPageQuery: [PRINCIPAL, [false, true]],
