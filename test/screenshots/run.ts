@@ -88,7 +88,10 @@ runWithCleanup(async (registerCleanup) => {
     manager: logins[1],
     administrator: logins[2],
   };
-  const browser = await chromium.launch(getLaunchOptions());
+  const browser = await chromium.launch({
+    ...getLaunchOptions(),
+    handleSIGINT: false,
+  });
   registerCleanup(() => browser.close());
 
   const selectedNames = process.argv.slice(2);

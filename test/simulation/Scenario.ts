@@ -9,12 +9,12 @@ import {
   SECOND_MS,
 } from '../../domain/calendar';
 import {
+  clearDatabase,
   createIsolatedContext,
   createSecondInstance,
   createTestNetwork,
   OPENED_AT,
 } from '../support/network';
-import { getTestStack } from '../support/testStack';
 import { BalanceModel } from './model/BalanceModel';
 import { MovementModel } from './model/MovementModel';
 import { RowModel } from './model/RowModel';
@@ -109,10 +109,7 @@ export class Scenario {
 
   async deleteDatabase() {
     const { projectId } = this.instances[0];
-    const response = await fetch(
-      `http://${getTestStack().firestoreHost}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-      { method: 'DELETE' }
-    );
+    await clearDatabase({ projectId });
     await Promise.all(
       this.instances.map(({ database }) => database.firestore.terminate())
     );
@@ -121,9 +118,6 @@ export class Scenario {
         .filter(({ options }) => options.projectId === projectId)
         .map(deleteApp)
     );
-    if (!response.ok) {
-      throw new Error(`Clearing ${projectId} returned HTTP ${response.status}`);
-    }
   }
 
   /** Moves on by hours, by days, or to the last second of the month. */

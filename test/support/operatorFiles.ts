@@ -316,20 +316,6 @@ export function buildOrangeFile(
 }
 
 /** The layout has no commission column. */
-export function buildMtnFile(
-  rows: readonly OperatorRow[],
-  options: FileOptions = {}
-): Buffer {
-  return encodeGrid(buildMtnGrid(rows, options), options.format);
-}
-
-export function buildPlainFile(
-  rows: readonly OperatorRow[],
-  options: FileOptions = {}
-): Buffer {
-  return encodeGrid(buildPlainGrid(rows, options), options.format);
-}
-
 export function readOperatorBytes(
   content: Uint8Array | string,
   timezone = DEFAULT_TIMEZONE
