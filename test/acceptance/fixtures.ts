@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { createEmulatorContext } from '../../dev/stack/emulatorContext';
 import { listTextsByPosition, signIn } from '../support/browser';
-import { createTestNetwork } from '../support/network';
+import { createServedNetwork } from '../support/network';
 import { getTestStack } from '../support/testStack';
 
 export * from '../support/browser';
@@ -22,7 +22,7 @@ export const test = base.extend({
   networkOptions: [{}, { option: true }],
 
   network: async ({ serverContext, networkOptions }, provide) =>
-    provide(await createTestNetwork(serverContext, networkOptions)),
+    provide(await createServedNetwork(serverContext, networkOptions)),
 
   /** Fails the test on any uncaught error in any of its pages. */
   context: async ({ context }, provide) => {

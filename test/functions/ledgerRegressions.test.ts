@@ -3,16 +3,12 @@ import { withClock } from '../../dev/stack/emulatorContext';
 import { recordTransferMovement } from '../../functions/transactions/recordTransferMovement';
 import { acceptConflictingRow } from '../../functions/transactions/settleConflict';
 import { markOwnTransfer } from '../../functions/transactions/settleTransfer';
-import { createTestNetwork } from '../support/network';
+import { setUpNetwork } from '../support/networkFixture';
 import { buildRow, buildSupply } from '../support/rows';
 
 const TOP_UP = { type: 'topUp', amount: '5000000' };
 
-let network;
-
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 
 function reverseMovement({ id, amount }) {
   return network.addValidatedMovement({

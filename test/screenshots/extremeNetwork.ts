@@ -3,7 +3,7 @@ import { createTicket } from '../../functions/field/createTicket';
 import { setKpiTargets } from '../../functions/field/kpis';
 import { createTask } from '../../functions/field/tasks';
 import { ALL_HOURS, POSITION } from '../support/field';
-import { createTestNetwork } from '../support/network';
+import { createServedNetwork } from '../support/network';
 import { buildRow, buildSupply } from '../support/rows';
 
 const LONG_NAME = 'Hadja Fatoumata Binta Ɓaari Keïta-Soumah de Nzérékoré';
@@ -12,7 +12,7 @@ const LONG_TITLE =
 
 /** A network with long names, 12-digit amounts and one record of each kind. */
 export async function createExtremeNetwork(context) {
-  const network = await createTestNetwork(context, {
+  const network = await createServedNetwork(context, {
     agent: { displayName: LONG_NAME, workingHours: ALL_HOURS },
     affiliation: {
       operatorName: 'Orange Money Distribution Guinée Forestière',

@@ -27,6 +27,14 @@ export function createSecondInstance(context) {
   };
 }
 
+export async function listDocuments(firestore) {
+  const collections = await firestore.listCollections();
+  const snapshots = await Promise.all(
+    collections.map((collection) => collection.get())
+  );
+  return snapshots.flatMap(({ docs }) => docs);
+}
+
 export async function clearDatabase({ projectId }) {
   const url = `http://${getTestStack().firestoreHost}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
   const response = await fetch(url, { method: 'DELETE' });
@@ -53,20 +61,22 @@ export async function createTestNetwork(
   });
   const branchId = await builder.addBranch('Agence de Madina');
   const posId = await builder.addPointOfSale(branchId, 'Madina Marché');
-  const [agent, manager, administrator] = await Promise.all([
-    builder.addMember({
-      role: 'agent',
-      displayName: 'Mariama Diallo',
-      posId,
-      ...options.agent,
-    }),
-    builder.addMember({
-      role: 'branchManager',
-      displayName: 'Alpha Camara',
-      branchId,
-    }),
-    builder.addMember({ role: 'networkAdmin', displayName: 'Hawa Bangoura' }),
-  ]);
+  // One at a time: parallel sign-ins deadlock on the emulator for seconds.
+  const agent = await builder.addMember({
+    role: 'agent',
+    displayName: 'Mariama Diallo',
+    posId,
+    ...options.agent,
+  });
+  const manager = await builder.addMember({
+    role: 'branchManager',
+    displayName: 'Alpha Camara',
+    branchId,
+  });
+  const administrator = await builder.addMember({
+    role: 'networkAdmin',
+    displayName: 'Hawa Bangoura',
+  });
 
   function addAffiliation(holder, overrides = {}) {
     return builder.addAffiliation(holder, {
@@ -162,4 +172,20 @@ export async function createTestNetwork(
       });
     },
   };
+}
+
+/**
+ * Creates a network in the database that the functions serve. It is built apart
+ * and copied in, because parallel set-ups wait on the emulator's collection locks.
+ */
+export async function createServedNetwork({ database }, options = {}) {
+  const network = await createTestNetwork(createIsolatedContext(), options);
+  const { firestore } = network.context.database;
+  const batch = database.firestore.batch();
+  for (const document of await listDocuments(firestore)) {
+    batch.create(database.firestore.doc(document.ref.path), document.data());
+  }
+  await Promise.all([batch.commit(), firestore.terminate()]);
+  network.context.database = database;
+  return network;
 }

@@ -1,15 +1,7 @@
-import { afterEach, beforeAll } from '@jest/globals';
-import { clearDatabase, createTestNetwork } from './network';
+import { beforeAll, beforeEach } from '@jest/globals';
+import { clearDatabase, createTestNetwork, listDocuments } from './network';
 
-async function listDocuments(firestore) {
-  const collections = await firestore.listCollections();
-  const snapshots = await Promise.all(
-    collections.map((collection) => collection.get())
-  );
-  return snapshots.flatMap(({ docs }) => docs);
-}
-
-/** Creates one network for a Jest file, and restores its database after each test. */
+/** Creates one network for a Jest file, and restores its database before each test. */
 export function setUpNetwork(createNetwork = createTestNetwork) {
   const network = {};
   let initialDocuments;
@@ -19,7 +11,7 @@ export function setUpNetwork(createNetwork = createTestNetwork) {
     initialDocuments = await listDocuments(network.context.database.firestore);
   });
 
-  afterEach(async () => {
+  beforeEach(async () => {
     const { firestore } = network.context.database;
     await clearDatabase(network.context);
     const batch = firestore.batch();

@@ -1,8 +1,5 @@
-import {
-  createSecondInstance,
-  createTestNetwork,
-  OPENED_AT,
-} from '../../support/network';
+import { createSecondInstance, OPENED_AT } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import {
   administer,
   expectBooksToClose,
@@ -20,10 +17,9 @@ const TERMS = {
   lowStockThreshold: null,
 };
 
-let network;
+const network = setUpNetwork();
 let affiliationId;
 beforeEach(async () => {
-  network = await createTestNetwork();
   affiliationId = network.affiliation.id;
 });
 

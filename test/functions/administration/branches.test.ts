@@ -1,10 +1,8 @@
-import { createSecondInstance, createTestNetwork } from '../../support/network';
+import { createSecondInstance } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { administer, expectFieldError, listAuditDetails } from './support';
 
-let network;
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 
 test('a repeated request creates one branch', async () => {
   const payload = { requestId: 'request', name: 'Agence de Kipé' };

@@ -1,10 +1,9 @@
-import { createTestNetwork } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { administer, expectRefusal, isSessionRevoked, signIn } from './support';
 
-let network;
+const network = setUpNetwork();
 let newPhone;
 beforeEach(async () => {
-  network = await createTestNetwork();
   newPhone = {
     ...network.agent,
     deviceId: 'AAAA-BBBB-CCCC',

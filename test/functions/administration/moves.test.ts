@@ -1,5 +1,6 @@
 import { verifyNetwork } from '../../../functions/verification/verifyNetwork';
 import { createSecondInstance, createTestNetwork } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import {
   administer,
   expectBooksToClose,
@@ -11,10 +12,7 @@ const ZERO_FIGURES = { uvStock: '0', cashDebt: '0', savings: '0' };
 // At an 80% share and a 10% rate: commission 800, savings 80.
 const SEND = { amount: 100_000n, commissionHundredths: 100_000n };
 
-let network;
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 afterEach(() => expectBooksToClose(network));
 
 function carryOverRemainder() {

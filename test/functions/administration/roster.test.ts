@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readRosterText, ROSTER_TEXT } from '../../domain/roster/support';
-import { createTestNetwork } from '../../support/network';
+import { setUpNetwork } from '../../support/networkFixture';
 import { administer, expectBooksToClose, requestCode } from './support';
 
 const password = randomUUID();
 
-let network;
-beforeEach(async () => {
-  network = await createTestNetwork();
-});
+const network = setUpNetwork();
 
 async function runRoster(operation, text = ROSTER_TEXT, overrides = {}) {
   const members = readRosterText(text).entries.map(({ member }) => member);
