@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { buildContact } from '../../domain/administration/contact';
 import type { Payload } from '../../domain/api';
 import { administrationSchemas } from '../../domain/api/administration';
-import type { Affiliation, Session, Workspace } from '../../domain/records';
+import type { Affiliation, Workspace } from '../../domain/records';
 import { parseInput } from '../../domain/validation';
 import { authoriseDevice } from '../../functions/administration/authoriseDevice';
 import { createBranch } from '../../functions/administration/createBranch';
@@ -13,17 +14,14 @@ import {
   createWorkspace,
 } from '../../functions/operator/createWorkspace';
 import { requireRecord } from '../../functions/services/database';
-import { requireLiveSession } from '../../functions/signIn/sessions';
-import { verifyCredentials } from '../../functions/signIn/verifyCredentials';
-import { verifySecondFactor } from '../../functions/signIn/verifySecondFactor';
+import { getAccountId } from '../../functions/signIn/identifiers';
 import { formatDeviceId } from '../../src/services/deviceIdentity';
 import type { EmulatorContext } from '../stack/emulatorContext';
 import { getStandInSecret, type TestLogin } from '../stack/types';
+import { createSession, type CreatedSession } from './sessions';
 
 /** A signed-in member: use it as a use case's actor, or to sign in again. */
-export interface Member extends Session, TestLogin {
-  customToken: string;
-}
+export type Member = CreatedSession & TestLogin;
 
 type MemberOptions = Partial<Omit<Payload<'createMember'>, 'contact'>> &
   Pick<Payload<'createMember'>, 'role' | 'displayName'> & { address?: string };
@@ -68,7 +66,7 @@ export class NetworkBuilder {
     });
   }
 
-  /** Creates a member and signs them in, which replaces the temporary password. */
+  /** Creates a member who has a final password, a device and a session. */
   async addMember({
     login = randomUUID(),
     password = randomUUID(),
@@ -79,37 +77,28 @@ export class NetworkBuilder {
     const input = parseInput(administrationSchemas.createMember, {
       requestId: randomUUID(),
       login,
-      password: randomUUID(),
-      contact: { channel: address.includes('@') ? 'email' : 'sms', address },
+      password,
+      contact: buildContact(address),
       workingHours: [],
       ...options,
     });
     const { userId } = await createMember(context, this.operator, input);
     const deviceId = formatDeviceId(randomBytes(6).toString('hex'));
-    const device = { deviceId, deviceSecret: getStandInSecret(deviceId) };
-    await this.addDevice(userId, deviceId, 'Tecno Spark');
-
-    const { challengeId } = await verifyCredentials(context, {
-      ...input,
-      workspaceId: workspace.id,
-      language: 'fr',
-    });
-    const { sessionId, token } = await verifySecondFactor(context, {
-      ...device,
-      challengeId,
-      code: context.sentCodes.get(address) ?? '',
-      deviceLabel: '',
-      newPassword: password,
-    });
+    const [session] = await Promise.all([
+      createSession(context, workspace, userId, deviceId),
+      this.addDevice(userId, deviceId, 'Tecno Spark'),
+      context.database
+        .getReference('accounts', getAccountId(workspace.id, input.login))
+        .update({ passwordTemporary: false }),
+    ]);
     return {
-      ...(await requireLiveSession(context, sessionId)),
-      ...device,
+      ...session,
+      deviceSecret: getStandInSecret(deviceId),
       workspace: workspace.code,
       name: input.displayName,
       login,
       password,
       address,
-      customToken: token,
     };
   }
 

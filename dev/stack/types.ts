@@ -1,4 +1,5 @@
 import type { Role } from '../../domain/scope';
+import type { LocalSession } from '../../src/types/session';
 
 export const REGION = 'europe-west1';
 
@@ -26,6 +27,12 @@ export interface TestLogin {
   role: Role;
   deviceId: string;
   deviceSecret: string;
+}
+
+/** What a device holds after a sign-in. */
+export interface PresetSession {
+  customToken: string;
+  localSession: LocalSession;
 }
 
 export interface InboxMessage {

@@ -35,6 +35,10 @@ export function buildActor(user: User, deviceId: string): Actor {
   };
 }
 
+export function getScopeName(user: User, workspace: Workspace): string {
+  return user.posName ?? user.branchName ?? workspace.name;
+}
+
 export function writeSession(
   context: ServerContext,
   transaction: Transaction,

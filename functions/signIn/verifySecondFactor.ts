@@ -13,7 +13,7 @@ import {
   writeDeviceRequest,
 } from './deviceCheck';
 import { runWithNewCredential } from './passwords';
-import { buildActor, writeSession } from './sessions';
+import { buildActor, getScopeName, writeSession } from './sessions';
 
 type SecondFactorInput = Input<'verifySecondFactor'>;
 
@@ -66,7 +66,7 @@ function openSession(
     return {
       actor,
       session: writeSession(context, transaction, actor, workspace),
-      scopeName: user.posName ?? user.branchName ?? workspace.name,
+      scopeName: getScopeName(user, workspace),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { createEmulatorContext } from '../../dev/stack/emulatorContext';
-import { listTextsByPosition, signIn } from '../support/browser';
+import { listTextsByPosition, openSession } from '../support/browser';
 import { createServedNetwork } from '../support/network';
 import { getTestStack } from '../support/testStack';
 
@@ -35,7 +35,7 @@ export const test = base.extend({
   openApp: ({ context }, provide) =>
     provide(async (member) => {
       const page = await context.newPage();
-      await signIn(page, member);
+      await openSession(page, member);
       return page;
     }),
 
@@ -43,7 +43,7 @@ export const test = base.extend({
     provide(async (member) => {
       const page = await context.newPage();
       await page.setViewportSize({ width: 1360, height: 860 });
-      await signIn(page, member, '/console/');
+      await openSession(page, member, '/console/');
       return page;
     }),
 });

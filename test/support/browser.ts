@@ -77,6 +77,14 @@ export async function signIn(page, member, path = '/app/') {
     .waitFor({ state: 'detached' });
 }
 
+/** Opens a page in the member's existing session, without the three steps. */
+export async function openSession(page, member, path = '/app/') {
+  const { deviceId: device, customToken, localSession } = member;
+  const session = JSON.stringify({ customToken, localSession });
+  await page.goto(`${path}?${new URLSearchParams({ device, session })}`);
+  await page.waitForURL((url) => !url.searchParams.has('session'));
+}
+
 /** Waits until no spinner is left, including one that replaces another. */
 export async function waitUntilLoaded(page) {
   const spinner = page.getByRole('progressbar', { name: /Loading|Chargement/ });

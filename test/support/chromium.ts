@@ -2,6 +2,18 @@ import which from 'which';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // These load two hidden pages in every context, for about 1.5 s of CPU time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // These use the network. Playwright's own list has them, but this one replaces it.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export function getLaunchOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -17,6 +29,8 @@ export function getLaunchOptions() {
     executablePath,
     args: [
       '--disable-background-networking',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      '--disable-gpu',
       '--disable-quic',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],

@@ -2,6 +2,7 @@ import { mountPage } from '../../../console/services/mountPage';
 import { App } from '../../../src/App';
 import type { AppServices } from '../../../src/types/services';
 import { createTestPush } from '../../testPush';
+import { applyPresetSession } from '../presetSession';
 import { createCoreStandIns } from '../standIns/coreServices';
 import { recordDeviceEvent } from '../standIns/deviceEvents';
 import { documents } from '../standIns/documents';
@@ -22,4 +23,4 @@ const services: AppServices = {
   push: getSwitch('push') === 'on' ? createTestPush() : undefined,
 };
 
-mountPage(<App services={services} />);
+applyPresetSession(services).then(() => mountPage(<App services={services} />));

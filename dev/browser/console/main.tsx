@@ -1,5 +1,10 @@
 import { ConsoleApp } from '../../../console/ConsoleApp';
 import { mountPage } from '../../../console/services/mountPage';
+import { applyPresetSession } from '../presetSession';
 import { createCoreStandIns } from '../standIns/coreServices';
 
-mountPage(<ConsoleApp services={createCoreStandIns('console')} />);
+const services = createCoreStandIns('console');
+
+applyPresetSession(services).then(() =>
+  mountPage(<ConsoleApp services={services} />)
+);

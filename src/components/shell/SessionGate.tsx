@@ -7,13 +7,15 @@ import {
 } from 'react';
 import { registerTimezone } from '../../../domain/calendar';
 import { useServices } from '../../hooks';
-import { readJson, writeJson } from '../../services/jsonStore';
 import { deleteStoredQueries } from '../../services/queryCache';
+import {
+  deleteStoredSession,
+  readStoredSession,
+  writeStoredSession,
+} from '../../services/storedSession';
 import type { LocalSession, SessionEndCause } from '../../types/session';
 import { SignInFlow } from '../signIn';
 import { SessionProvider } from './SessionProvider';
-
-const SESSION_KEY = 'session';
 
 interface SessionGateProps {
   onSessionEnd?(): Promise<void>;
@@ -38,7 +40,7 @@ export function SessionGate({
       setEndCause(cause);
       setSession(null);
       await Promise.all([
-        secureStorage.removeItem(SESSION_KEY),
+        deleteStoredSession(secureStorage),
         deleteStoredQueries(storage),
         backend.signOut(),
         onSessionEnd?.(),
@@ -48,7 +50,7 @@ export function SessionGate({
   );
 
   useEffect(() => {
-    readJson<LocalSession>(secureStorage, SESSION_KEY).then(
+    readStoredSession(secureStorage).then(
       (stored) => {
         if (stored === null) {
           setSession(null);
@@ -63,7 +65,7 @@ export function SessionGate({
   }, [activateSession, endSession, secureStorage]);
 
   async function startSession(localSession: LocalSession): Promise<void> {
-    await writeJson(secureStorage, SESSION_KEY, localSession);
+    await writeStoredSession(secureStorage, localSession);
     activateSession(localSession);
   }
 

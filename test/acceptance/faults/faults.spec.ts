@@ -1,5 +1,5 @@
 import { ALL_HOURS } from '../../support/field';
-import { expect, getField, getText, signIn, test } from '../fixtures';
+import { expect, getField, getText, openSession, test } from '../fixtures';
 import { TYPED_TEXT, WRITES } from './writes';
 
 const WRITE_URL =
@@ -33,7 +33,7 @@ for (const write of WRITES) {
 
     test.beforeEach(async ({ page, network }) => {
       await page.clock.install();
-      await signIn(page, network[role]);
+      await openSession(page, network[role]);
       await write.prepare?.(page);
       routes = await interceptWrites(page);
       await write.open(page, network);
