@@ -1,11 +1,11 @@
-import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { InvalidArgumentError, program } from 'commander';
 import 'moment-timezone';
+import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import {
   checkFileSize,
   readSpreadsheet,
-} from '../console/services/spreadsheet';
+} from '../console/services/readSpreadsheet';
 import { isKnownTimezone } from '../domain/calendar';
 import { chunk } from '../domain/collections';
 import { readOperatorFile } from '../domain/operatorFiles/readOperatorFile';

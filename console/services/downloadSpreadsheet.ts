@@ -1,6 +1,6 @@
 import { downloadFile } from './downloadFile';
+import { writeSpreadsheet, type OutputSheet } from './writeSpreadsheet';
 // Not imported on use: saving a roster's passwords must not need the network.
-import { writeSpreadsheet, type OutputSheet } from './spreadsheet';
 
 export async function downloadSpreadsheet(
   fileName: string,

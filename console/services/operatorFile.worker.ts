@@ -3,7 +3,7 @@ import { readOperatorFile } from '../../domain/operatorFiles/readOperatorFile';
 import { TableError } from '../../domain/tables';
 import { findInvalidRow } from '../../domain/transactions/importPreview';
 import type { CheckedFile, OperatorFileRequest } from './checkOperatorFile';
-import { checkFileSize, readSpreadsheet } from './spreadsheet';
+import { checkFileSize, readSpreadsheet } from './readSpreadsheet';
 import { serveWorkerTask } from './workerTask';
 
 serveWorkerTask(

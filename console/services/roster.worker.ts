@@ -3,7 +3,7 @@ import { readRoster, type Roster } from '../../domain/roster/readRoster';
 import { toTableProblem } from '../../domain/roster/rosterProblem';
 import { TableError } from '../../domain/tables';
 import type { RosterFileRequest } from './readRosterFile';
-import { checkFileSize, readSpreadsheet } from './spreadsheet';
+import { checkFileSize, readSpreadsheet } from './readSpreadsheet';
 import { serveWorkerTask } from './workerTask';
 
 serveWorkerTask(

@@ -4,15 +4,13 @@ import type { Payload } from '../../domain/api';
 import { administrationSchemas } from '../../domain/api/administration';
 import type { Affiliation, Workspace } from '../../domain/records';
 import { parseInput } from '../../domain/validation';
-import { authoriseDevice } from '../../functions/administration/authoriseDevice';
-import { createBranch } from '../../functions/administration/createBranch';
-import { createMember } from '../../functions/administration/createMember';
-import { createPointOfSale } from '../../functions/administration/createPointOfSale';
-import { openAffiliation } from '../../functions/administration/openAffiliation';
-import {
-  buildOperatorActor,
-  createWorkspace,
-} from '../../functions/operator/createWorkspace';
+import { openAffiliation } from '../../functions/administration/affiliations/openAffiliation';
+import { createBranch } from '../../functions/administration/branches/createBranch';
+import { createPointOfSale } from '../../functions/administration/branches/createPointOfSale';
+import { authoriseDevice } from '../../functions/administration/devices/authoriseDevice';
+import { createMember } from '../../functions/administration/members/createMember';
+import { createWorkspace } from '../../functions/operator/createWorkspace';
+import { buildOperatorActor } from '../../functions/operator/operatorActor';
 import { requireRecord } from '../../functions/services/database';
 import { getAccountId } from '../../functions/signIn/identifiers';
 import { formatDeviceId } from '../../src/services/deviceIdentity';

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../functions/context';
-import { registerTaskTick, type TaskTick } from '../../functions/field/tasks';
+import {
+  registerTaskTick,
+  type TaskTick,
+} from '../../functions/field/registerTaskTick';
 import { requireRecord } from '../../functions/services/database';
 
 /** Ticks a task as a client does, and runs its update trigger's use case. */

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getDay, getInstant } from '../../domain/calendar';
 import type { Session, TicketStatus } from '../../domain/records';
 import { checkIn } from '../../functions/field/checkIn';
+import { createTask } from '../../functions/field/createTask';
 import { createTicket } from '../../functions/field/createTicket';
 import { isWorkingNow } from '../../functions/field/fieldAccess';
-import { setKpiTargets } from '../../functions/field/kpis';
-import { createTask } from '../../functions/field/tasks';
+import { setKpiTargets } from '../../functions/field/setKpiTargets';
 import {
   commentOnTicket,
   setTicketStatus,

@@ -5,8 +5,9 @@ import { pickScope } from '../../domain/scope';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { deriveId } from '../services/hashing';
-import { buildStoredPosition, confirmWorkingHours } from './fieldAccess';
+import { confirmWorkingHours } from './fieldAccess';
 import { getKpiReference } from './kpis';
+import { buildStoredPosition } from './storedPosition';
 
 export async function checkIn(
   context: ServerContext,

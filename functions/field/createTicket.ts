@@ -5,7 +5,8 @@ import { requireInScope } from '../access';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { deriveId } from '../services/hashing';
-import { buildStoredPosition, isWorkingNow } from './fieldAccess';
+import { isWorkingNow } from './fieldAccess';
+import { buildStoredPosition } from './storedPosition';
 
 /** Outside working hours the ticket is saved and its position is dropped. */
 export async function createTicket(

@@ -1,9 +1,6 @@
-import { addMilliseconds } from '../../domain/calendar';
 import { isWithinWorkingHours } from '../../domain/field/workingSlots';
-import { POSITION_RETENTION_MS, type PositionFix } from '../../domain/position';
-import type { Session, StoredPosition } from '../../domain/records';
+import type { Session } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { pickScope, type Scope } from '../../domain/scope';
 import type { ServerContext } from '../context';
 
 export async function assertFieldEnabled(
@@ -41,19 +38,4 @@ export async function confirmWorkingHours(
       `${context.getNow().toISOString()} is outside the workingHours of user ${session.userId}`
     );
   }
-}
-
-export function buildStoredPosition(
-  id: string,
-  scope: Scope,
-  position: PositionFix,
-  at: Date
-): StoredPosition {
-  return {
-    ...pickScope(scope),
-    ...position,
-    id,
-    at,
-    expiresAt: addMilliseconds(at, POSITION_RETENTION_MS),
-  };
 }

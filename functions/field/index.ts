@@ -5,11 +5,12 @@ import { decodeRecord } from '../../domain/records/decodeRecord';
 import { defineGroupCallable } from '../callables';
 import { runtimeContext } from '../runtimeContext';
 import { checkIn } from './checkIn';
+import { createTask } from './createTask';
 import { createTicket } from './createTicket';
 import * as retention from './deleteExpiredPositions';
 import { assertFieldEnabled, confirmWorkingHours } from './fieldAccess';
-import { setKpiTargets } from './kpis';
-import { createTask, registerTaskTick } from './tasks';
+import { registerTaskTick } from './registerTaskTick';
+import { setKpiTargets } from './setKpiTargets';
 import { assignTicket, commentOnTicket, setTicketStatus } from './updateTicket';
 
 export const field = defineGroupCallable(

@@ -1,8 +1,6 @@
-import type { Input, Result } from '../../domain/api';
-import { indexById } from '../../domain/collections';
 import { normalizeAccount } from '../../domain/phoneNumber';
 import { buildAccountHoldingsQuery } from '../../domain/queries/transactions';
-import type { Actor, SimNumber } from '../../domain/records';
+import type { SimNumber } from '../../domain/records';
 import type { ServerContext } from '../context';
 
 /** Returns, for each normalised account, every SIM that has held it. */
@@ -24,36 +22,4 @@ export async function loadHoldings(
     );
   }
   return holdings;
-}
-
-export async function matchAccounts(
-  context: ServerContext,
-  actor: Actor,
-  { accounts }: Input<'matchAccounts'>
-): Promise<Result<'matchAccounts'>> {
-  const holdingsByAccount = await loadHoldings(
-    context,
-    actor.networkId,
-    accounts
-  );
-  const affiliationIds = [...holdingsByAccount.values()]
-    .flat()
-    .map((sim) => sim.affiliationId);
-  const affiliations = await context.database.getRecords(
-    'affiliations',
-    affiliationIds
-  );
-  const affiliationsById = indexById(affiliations);
-  const holdings = [...holdingsByAccount].flatMap(([account, simNumbers]) =>
-    simNumbers.map(({ id, affiliationId, startsAt, endsAt }) => ({
-      account,
-      simId: id,
-      msisdnMasked:
-        affiliationsById.get(affiliationId)?.sims[id]?.msisdnMasked ?? '',
-      agentName: affiliationsById.get(affiliationId)?.userName ?? '',
-      startsAt: startsAt.toISOString(),
-      endsAt: endsAt?.toISOString() ?? null,
-    }))
-  );
-  return { holdings };
 }

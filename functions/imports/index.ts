@@ -4,7 +4,7 @@ import { defineGroupCallable } from '../callables';
 import { runtimeContext } from '../runtimeContext';
 import { getFeedKey, issueFeedKey, revokeFeedKey } from './feedKeys';
 import { completeImport, importRows, startImport } from './fileImport';
-import { matchAccounts } from './holdings';
+import { matchAccounts } from './matchAccounts';
 import { receiveFeed } from './receiveFeed';
 
 const RESOURCES = {

@@ -12,10 +12,10 @@ import {
   type CheckedRow,
 } from '../../domain/transactions/rowSchema';
 import { createFieldRefusal } from '../../domain/validation';
-import { carryOverRemainder } from '../administration/carryOverRemainder';
+import { carryOverRemainder } from '../administration/affiliations/carryOverRemainder';
 import type { ServerContext } from '../context';
 import { runLedgerTransaction } from '../ledger/Ledger';
-import { buildOperatorActor } from '../operator/createWorkspace';
+import { buildOperatorActor } from '../operator/operatorActor';
 import { mapConcurrently } from '../services/concurrency';
 import { loadHoldings } from './holdings';
 import { postRows, type HeldRow } from './postRows';

@@ -1,23 +1,11 @@
 import { newWorkspaceSchema } from '../../domain/administration/workspaceSchemas';
-import type { Actor, Workspace } from '../../domain/records';
+import type { Workspace } from '../../domain/records';
 import { pickScope } from '../../domain/scope';
 import { createFieldRefusal, parseInput } from '../../domain/validation';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { getWorkspaceId } from '../signIn/identifiers';
-
-/** The service operator, as use cases and audit entries see them. */
-export function buildOperatorActor(networkId: string): Actor {
-  return {
-    networkId,
-    branchId: null,
-    posId: null,
-    userId: 'operator',
-    userName: 'Guinzé',
-    role: 'networkAdmin',
-    deviceId: '',
-  };
-}
+import { buildOperatorActor } from './operatorActor';
 
 export async function createWorkspace(
   context: ServerContext,

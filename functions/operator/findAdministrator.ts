@@ -1,9 +1,9 @@
 import type { Actor, User } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { findMemberByLogin } from '../administration/findMemberByLogin';
+import { findMemberByLogin } from '../administration/members/findMemberByLogin';
 import type { ServerContext } from '../context';
 import { resolveWorkspace } from '../signIn/resolveWorkspace';
-import { buildOperatorActor } from './createWorkspace';
+import { buildOperatorActor } from './operatorActor';
 
 export interface AdministratorLogin {
   code: string;

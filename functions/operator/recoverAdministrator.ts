@@ -1,8 +1,8 @@
 import type { Input } from '../../domain/api';
 import type { Contact } from '../../domain/records';
-import { resetPassword } from '../administration/resetPassword';
-import { setMemberDisabled } from '../administration/setMemberDisabled';
-import { updateMember } from '../administration/updateMember';
+import { resetPassword } from '../administration/members/resetPassword';
+import { setMemberDisabled } from '../administration/members/setMemberDisabled';
+import { updateMember } from '../administration/members/updateMember';
 import type { ServerContext } from '../context';
 import {
   findAdministrator,

@@ -5,7 +5,7 @@ import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../services/database';
 import { resolveWorkspace } from '../signIn/resolveWorkspace';
-import { buildOperatorActor } from './createWorkspace';
+import { buildOperatorActor } from './operatorActor';
 
 /** The field module is a paid feature: no callable may expose this use case. */
 export async function setFieldModule(

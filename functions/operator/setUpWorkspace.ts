@@ -2,11 +2,12 @@ import type { Input } from '../../domain/api';
 import { buildActiveMembersQuery } from '../../domain/queries/members';
 import type { Workspace } from '../../domain/records';
 import { createFieldRefusal } from '../../domain/validation';
-import { createMember } from '../administration/createMember';
 import { describeChanges } from '../administration/describeChanges';
+import { createMember } from '../administration/members/createMember';
 import type { ServerContext } from '../context';
 import { getWorkspaceId } from '../signIn/identifiers';
-import { buildOperatorActor, createWorkspace } from './createWorkspace';
+import { createWorkspace } from './createWorkspace';
+import { buildOperatorActor } from './operatorActor';
 
 type FirstAdministrator = Pick<
   Input<'createMember'>,

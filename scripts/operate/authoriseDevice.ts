@@ -6,7 +6,7 @@ import {
 } from '../../domain/api/signIn';
 import { nameSchema } from '../../domain/schemas';
 import { parseInput } from '../../domain/validation';
-import { authoriseDevice } from '../../functions/administration/authoriseDevice';
+import { authoriseDevice } from '../../functions/administration/devices/authoriseDevice';
 import { findAdministrator } from '../../functions/operator/findAdministrator';
 import {
   connectToProject,

@@ -1,8 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { Collections } from '../../domain/records';
-import { SPLIT_VIEW_MIN_WIDTH } from '../App.styles';
+import { useIsSplitView } from './useIsSplitView';
 import { getRecordKey } from './useRecords';
 import { useStackNavigation } from './useStackNavigation';
 
@@ -17,10 +16,6 @@ export interface DetailSelection<T> {
   /** The record shown beside the list. Always null on a phone. */
   selectedId: string | null;
   openDetail(record: T): void;
-}
-
-export function useIsSplitView(): boolean {
-  return useWindowDimensions().width >= SPLIT_VIEW_MIN_WIDTH;
 }
 
 /** Opens a record beside its list on a tablet, and over it on a phone. */

@@ -1,32 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { Operation, Payload, Result } from '../../domain/api';
 import type { CollectionName } from '../../domain/records';
-import { isRefusal, Refusal } from '../../domain/refusal';
 import { useServices } from './contexts';
-import { useInvalidation } from './useInvalidation';
-
-/** Runs a write, then reloads the collections that it may have changed. */
-export function useWrite<Input, Output>(
-  write: (input: Input) => Promise<Output>,
-  changedCollections: readonly CollectionName[]
-): UseMutationResult<Output, Error, Input> {
-  const invalidateCollections = useInvalidation();
-  return useMutation({
-    mutationFn: async (input) => {
-      try {
-        return await write(input);
-      } catch (error) {
-        // The request may have arrived even though its response did not.
-        throw isRefusal(error, 'unreachable')
-          ? new Refusal('outcomeUnknown', error.message)
-          : error;
-      }
-    },
-    onSettled: () => {
-      invalidateCollections([...changedCollections, 'auditEntries']);
-    },
-  });
-}
+import { useWrite } from './useWrite';
 
 export function useOperation<Name extends Operation>(
   operation: Name,

@@ -1,5 +1,5 @@
 import { addDays, getDay, getWeekday } from '../../domain/calendar';
-import { setKpiTargets } from '../../functions/field/kpis';
+import { setKpiTargets } from '../../functions/field/setKpiTargets';
 import { ALL_HOURS, POSITION } from '../support/field';
 import {
   chooseOption,

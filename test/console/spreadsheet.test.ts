@@ -1,8 +1,6 @@
 import { CFB, read, utils, write } from '@e965/xlsx';
-import {
-  readSpreadsheet,
-  writeSpreadsheet,
-} from '../../console/services/spreadsheet';
+import { readSpreadsheet } from '../../console/services/readSpreadsheet';
+import { writeSpreadsheet } from '../../console/services/writeSpreadsheet';
 import { MAX_IMPORT_FILE_BYTES } from '../../domain/limits';
 import { catchTableError } from '../support/operatorFiles';
 

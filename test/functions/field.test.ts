@@ -3,10 +3,11 @@ import { tickTask } from '../../dev/network/tasks';
 import { withClock } from '../../dev/stack/emulatorContext';
 import { DAY_MS } from '../../domain/calendar';
 import { checkIn } from '../../functions/field/checkIn';
+import { createTask } from '../../functions/field/createTask';
 import { createTicket } from '../../functions/field/createTicket';
 import { deleteExpiredPositions } from '../../functions/field/deleteExpiredPositions';
-import { setKpiTargets } from '../../functions/field/kpis';
-import { createTask, registerTaskTick } from '../../functions/field/tasks';
+import { registerTaskTick } from '../../functions/field/registerTaskTick';
+import { setKpiTargets } from '../../functions/field/setKpiTargets';
 import {
   assignTicket,
   commentOnTicket,

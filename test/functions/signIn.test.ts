@@ -231,6 +231,7 @@ describe('the device', () => {
   });
 
   test('is refused with an authorised ID and another secret', async () => {
+    await sendCode(await requestCode());
     expect(
       await getOutcome(
         sendCode({ ...(await requestCode()), deviceSecret: 'other' })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createTask } from '../../functions/field/createTask';
 import { createTicket } from '../../functions/field/createTicket';
-import { setKpiTargets } from '../../functions/field/kpis';
-import { createTask } from '../../functions/field/tasks';
+import { setKpiTargets } from '../../functions/field/setKpiTargets';
 import { ALL_HOURS, POSITION } from '../support/field';
 import { createServedNetwork } from '../support/network';
 import { buildRow, buildSupply } from '../support/rows';

@@ -1,7 +1,7 @@
 import { utils, write } from '@e965/xlsx';
 import moment from 'moment-timezone';
 import seedrandom from 'seedrandom';
-import { readSpreadsheet } from '../../console/services/spreadsheet';
+import { readSpreadsheet } from '../../console/services/readSpreadsheet';
 import {
   getDay,
   getTimeRange,

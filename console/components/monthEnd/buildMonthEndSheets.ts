@@ -3,7 +3,7 @@ import { toSafeInteger } from '../../../domain/money';
 import { FIGURES } from '../../../domain/records';
 import { joinParts } from '../../../src/utils/text';
 import type { ConsoleText } from '../../hooks';
-import type { OutputSheet } from '../../services/spreadsheet';
+import type { OutputSheet } from '../../services/writeSpreadsheet';
 import {
   listAlertColumns,
   listFigureColumns,

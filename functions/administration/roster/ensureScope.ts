@@ -7,8 +7,8 @@ import type { RosterMember } from '../../../domain/roster/rosterSchemas';
 import { foldText } from '../../../domain/search';
 import type { ServerContext } from '../../context';
 import { deriveId } from '../../services/hashing';
-import { createBranch } from '../createBranch';
-import { createPointOfSale } from '../createPointOfSale';
+import { createBranch } from '../branches/createBranch';
+import { createPointOfSale } from '../branches/createPointOfSale';
 
 /**
  * Finds the member's branch and point of sale by name, or creates them. Request

@@ -4,12 +4,12 @@ import type { RosterOutcome } from '../../../domain/roster/rosterSchemas';
 import { foldText } from '../../../domain/search';
 import type { ServerContext } from '../../context';
 import { deriveId } from '../../services/hashing';
-import { addSim } from '../addSim';
-import { createMember, getNewMemberId } from '../createMember';
-import { openAffiliation } from '../openAffiliation';
+import { addSim } from '../affiliations/addSim';
+import { openAffiliation } from '../affiliations/openAffiliation';
+import { createMember, getNewMemberId } from '../members/createMember';
 import { ensureScope } from './ensureScope';
 import { planRosterMember, type AffiliationPlan } from './planRosterMember';
-import { getPlanStatus, settleOutcome } from './previewRoster';
+import { getPlanStatus, settleOutcome } from './rosterOutcome';
 
 type RosterInput = Input<'importRoster'>;
 type Entry = RosterInput['entries'][number];

@@ -6,10 +6,16 @@ import type { RosterMember } from '../../../domain/roster/rosterSchemas';
 import { foldText } from '../../../domain/search';
 import { createFieldRefusal } from '../../../domain/validation';
 import type { ServerContext } from '../../context';
-import { assertOpen } from '../affiliationRecords';
-import { findMemberByLogin } from '../findMemberByLogin';
-import { assertNotBeforeOpening, assertNotFuture } from '../openingBalances';
-import { assertAccountsAvailable, type SimClaim } from '../simNumbers';
+import { assertOpen } from '../affiliations/affiliationRecords';
+import {
+  assertNotBeforeOpening,
+  assertNotFuture,
+} from '../affiliations/openingBalances';
+import {
+  assertAccountsAvailable,
+  type SimClaim,
+} from '../affiliations/simNumbers';
+import { findMemberByLogin } from '../members/findMemberByLogin';
 
 type Opening = RosterMember['affiliations'][number];
 

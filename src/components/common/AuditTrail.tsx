@@ -17,7 +17,7 @@ import {
 import { joinParts } from '../../utils/text';
 import { AppText } from './AppText';
 import { Stack } from './Layout';
-import { SectionTitle } from './ListItem';
+import { SectionTitle } from './SectionTitle';
 import { QueryView } from './States';
 
 interface TrailStep {

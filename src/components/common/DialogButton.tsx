@@ -1,7 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
 
 export interface DismissProps {
   onDismiss(): void;
@@ -26,41 +24,5 @@ export function DialogButton({
       />
       {isOpen && renderDialog(() => setIsOpen(false))}
     </>
-  );
-}
-
-interface ConfirmButtonProps extends Pick<
-  ButtonProps,
-  'label' | 'variant' | 'icon'
-> {
-  /** Both default to `label`. */
-  title?: string;
-  confirmLabel?: string;
-  description: string;
-  isDestructive?: boolean;
-  onConfirm(): Promise<unknown>;
-}
-
-export function ConfirmButton({
-  label,
-  variant = 'secondary',
-  icon,
-  description,
-  ...dialogProps
-}: ConfirmButtonProps): ReactElement {
-  return (
-    <DialogButton
-      {...{ label, variant, icon }}
-      renderDialog={(closeDialog) => (
-        <ConfirmDialog
-          title={label}
-          confirmLabel={label}
-          {...dialogProps}
-          onDismiss={closeDialog}
-        >
-          <AppText tone="muted">{description}</AppText>
-        </ConfirmDialog>
-      )}
-    />
   );
 }

@@ -79,20 +79,6 @@ export function ListItem({
   );
 }
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
-  return (
-    <AppText
-      role="heading"
-      variant="label"
-      tone="muted"
-      isStrong
-      style={styles.section}
-    >
-      {children}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
   item: {
     paddingVertical: spacing.md,
@@ -107,5 +93,4 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   subtitle: { flex: 1, paddingVertical: 2 },
-  section: { marginTop: spacing.md },
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type * as v from 'valibot';
 import type { Period } from '../../../domain/calendar';
 import { useForm, useToday } from '../../hooks';
-import { FormDialog } from './ConfirmDialog';
-import { DayField } from './SelectField';
+import { DayField } from './DayField';
+import { FormDialog } from './FormDialog';
 
 interface PeriodDialogProps {
   schema: v.GenericSchema<Period>;

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { reasonSchema } from '../../../domain/schemas';
 import { useForm } from '../../hooks';
 import { AppText } from './AppText';
-import { FormDialog } from './ConfirmDialog';
+import { FormDialog } from './FormDialog';
 import { TextField } from './TextField';
 
 const schema = v.object({ reason: reasonSchema });

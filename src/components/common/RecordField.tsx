@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { CollectionName } from '../../../domain/records';
 import type { FieldBinding } from '../../hooks';
 import { Chip } from './Chip';
+import { PickerField } from './PickerField';
 import { RecordPicker, useRecordLabel } from './RecordPicker';
 import type { RecordSource } from './recordSources';
-import { PickerField } from './SelectField';
 
 interface RecordChoiceProps<Name extends CollectionName> {
   label: string;

@@ -1,97 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../App.styles';
-import {
-  useErrorText,
-  useFormatters,
-  useIsOnline,
-  type ListState,
-} from '../../hooks';
-import { Button } from './Button';
+import type { ListState } from '../../hooks';
 import { Stack } from './Layout';
-import { Notice } from './Notice';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  type EmptyStateProps,
-} from './States';
-
-interface ListStatusProps {
-  list: ListState<unknown>;
-}
-
-interface ListPlaceholderProps extends ListStatusProps {
-  empty: EmptyStateProps;
-}
+import { ListPlaceholder, LoadMoreButton, StaleNotice } from './ListStates';
+import type { EmptyStateProps } from './States';
 
 interface RecordListProps<T> {
   list: ListState<T>;
   empty: EmptyStateProps;
   renderRecord(record: T, previous: T | undefined): ReactElement;
   header?: ReactNode;
-}
-
-/** Says how old the records are when they could not be refreshed. */
-export function StaleNotice({ list }: ListStatusProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatRelativeInstant } = useFormatters();
-  const getErrorText = useErrorText();
-  const isOnline = useIsOnline();
-  if (list.records === undefined || (isOnline && !list.error)) {
-    return null;
-  }
-  const age = t('common.lastUpdated', {
-    time: formatRelativeInstant(new Date(list.updatedAtMs)),
-  });
-  return (
-    <View style={styles.notice}>
-      <Notice
-        icon="history"
-        text={isOnline ? `${getErrorText(list.error)} ${age}` : age}
-      >
-        {isOnline && (
-          <Button
-            variant="link"
-            label={t('common.retry')}
-            onPress={list.refresh}
-          />
-        )}
-      </Notice>
-    </View>
-  );
-}
-
-/** What a list shows while it has no records. An error never reads as empty. */
-export function ListPlaceholder({
-  list,
-  empty,
-}: ListPlaceholderProps): ReactElement {
-  if (list.error) {
-    return <ErrorState error={list.error} onRetry={list.refresh} />;
-  }
-  return list.records === undefined ? (
-    <LoadingState />
-  ) : (
-    <EmptyState {...empty} />
-  );
-}
-
-export function LoadMoreButton({ list }: ListStatusProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (!list.hasMore) {
-    return null;
-  }
-  return (
-    <Button
-      variant="link"
-      label={t('common.loadMore')}
-      isBusy={list.isFetching}
-      onPress={list.loadMore}
-    />
-  );
 }
 
 export function RecordList<T extends { id: string }>({
@@ -139,5 +59,4 @@ export function RecordList<T extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  notice: { marginBottom: spacing.md },
 });

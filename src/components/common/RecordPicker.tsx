@@ -10,8 +10,8 @@ import {
   useSession,
 } from '../../hooks';
 import { Dialog } from './Dialog';
+import { ListPlaceholder, LoadMoreButton } from './ListStates';
 import { OptionList, type Option } from './OptionDialog';
-import { ListPlaceholder, LoadMoreButton } from './RecordList';
 import type { RecordSource } from './recordSources';
 import { SearchField } from './SearchField';
 

@@ -1,56 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import type { Day } from '../../../domain/calendar';
-import { useFormatters, useServices, type FieldBinding } from '../../hooks';
-import { AppIcon, type IconName } from './AppIcon';
-import { AppText } from './AppText';
-import { FieldFrame } from './FieldFrame';
+import type { ReactElement } from 'react';
+import type { FieldBinding } from '../../hooks';
 import { OptionDialog, type Option } from './OptionDialog';
-import { Touchable } from './Touchable';
-
-interface PickerFieldProps {
-  label: string;
-  /** Undefined while nothing is chosen. */
-  valueText: string | undefined;
-  error?: string;
-  icon?: IconName;
-  renderPicker(closePicker: () => void): ReactNode;
-}
-
-/** A field whose value is chosen in a dialog. */
-export function PickerField({
-  label,
-  valueText,
-  error,
-  icon = 'menu-down',
-  renderPicker,
-}: PickerFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  return (
-    <>
-      <Touchable onPress={openPicker}>
-        <FieldFrame
-          label={label}
-          error={error}
-          accessory={<AppIcon name={icon} tone="text" size={22} />}
-        >
-          <AppText tone={valueText === undefined ? 'muted' : 'text'}>
-            {valueText ?? t('common.choose')}
-          </AppText>
-        </FieldFrame>
-      </Touchable>
-      {isOpen && renderPicker(() => setIsOpen(false))}
-    </>
-  );
-}
+import { PickerField } from './PickerField';
 
 interface SelectFieldProps<T> extends FieldBinding<T> {
   label: string;
@@ -76,39 +27,6 @@ export function SelectField<T>({
           title={label}
           onSelect={onChange}
           onDismiss={closePicker}
-        />
-      )}
-    />
-  );
-}
-
-interface DayFieldProps extends FieldBinding<Day> {
-  label: string;
-  minimum?: Day;
-  maximum?: Day;
-}
-
-export function DayField({
-  error,
-  onChange,
-  ...pickerProps
-}: DayFieldProps): ReactElement {
-  const { DatePicker } = useServices();
-  const { formatDay } = useFormatters();
-  return (
-    <PickerField
-      label={pickerProps.label}
-      error={error}
-      icon="calendar-outline"
-      valueText={formatDay(pickerProps.value)}
-      renderPicker={(closePicker) => (
-        <DatePicker
-          {...pickerProps}
-          onDismiss={closePicker}
-          onSelect={(day) => {
-            closePicker();
-            onChange(day);
-          }}
         />
       )}
     />

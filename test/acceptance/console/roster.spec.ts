@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { readSpreadsheet } from '../../../console/services/spreadsheet';
+import { readSpreadsheet } from '../../../console/services/readSpreadsheet';
 import { ROSTER_TEXT } from '../../domain/roster/support';
 import { requestCode } from '../../functions/administration/support';
 import { expect, getButton, getByTestId, getText, test } from '../fixtures';

@@ -1,7 +1,8 @@
 // Every write in the app: how to reach it, how to send it, and the audit action
 // that it must produce exactly once.
+import { createTask } from '../../../functions/field/createTask';
 import { createTicket } from '../../../functions/field/createTicket';
-import { createTask } from '../../../functions/field/tasks';
+import { flagMovement } from '../../../functions/movements/flagMovement';
 import {
   chooseOption,
   confirmDialog,
@@ -13,7 +14,6 @@ import {
   setSwitch,
 } from '../../support/browser';
 import { buildRow, buildSupply } from '../../support/rows';
-import { flagMovement } from '../../../functions/movements/flagMovement';
 
 export const TYPED_TEXT = 'Typed before the fault';
 

@@ -1,4 +1,4 @@
-import { writeSpreadsheet } from '../../../console/services/spreadsheet';
+import { writeSpreadsheet } from '../../../console/services/writeSpreadsheet';
 import { LANGUAGES } from '../../../domain/language';
 import { buildPlainTemplateRows } from '../../../domain/operatorFiles/plainTemplate';
 import { readOperatorBytes } from '../../support/operatorFiles';

@@ -1,7 +1,5 @@
-import {
-  readSpreadsheet,
-  writeSpreadsheet,
-} from '../../../console/services/spreadsheet';
+import { readSpreadsheet } from '../../../console/services/readSpreadsheet';
+import { writeSpreadsheet } from '../../../console/services/writeSpreadsheet';
 import {
   MAX_ROSTER_ROW_COUNT,
   readRoster,

@@ -1,7 +1,7 @@
+import 'moment-timezone';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import 'moment-timezone';
-import { readSpreadsheet } from '../../../console/services/spreadsheet';
+import { readSpreadsheet } from '../../../console/services/readSpreadsheet';
 import { readRoster } from '../../../domain/roster/readRoster';
 
 export const ROSTER_TEXT = readFileSync(

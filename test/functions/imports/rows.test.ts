@@ -4,7 +4,7 @@ import {
   buildTransactionPageQuery,
   NO_TRANSACTION_FILTERS,
 } from '../../../domain/queries/transactions';
-import { moveSim } from '../../../functions/administration/moveSim';
+import { moveSim } from '../../../functions/administration/affiliations/moveSim';
 import {
   completeImport,
   startImport,

@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '../../../domain/calendar';
-import { setAffiliationTerms } from '../../../functions/administration/setAffiliationTerms';
+import { setAffiliationTerms } from '../../../functions/administration/affiliations/setAffiliationTerms';
 
 export function planRateChange(scenario, { affiliation }) {
   const { random } = scenario;
