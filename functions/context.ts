@@ -10,4 +10,5 @@ export interface ServerContext {
   /** Keys the hashes of one-time codes and signs statement links. */
   getSigningSecret(): string;
   getNow(): Date;
+  sleep(durationMs: number): Promise<void>;
 }

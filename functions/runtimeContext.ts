@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { setTimeout } from 'node:timers/promises';
 import type { ServerContext } from './context';
 import { createCodeSenders } from './services/codeSender';
 import { createCredentialStore } from './services/credentialStore';
@@ -28,4 +29,5 @@ export const runtimeContext: ServerContext = {
   },
   getSigningSecret: () => SIGNING_SECRET.value(),
   getNow: () => new Date(),
+  sleep: setTimeout,
 };

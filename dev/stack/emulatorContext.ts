@@ -43,6 +43,7 @@ export function createEmulatorContext(
     codeSenders: { email: recordCode, sms: recordCode },
     getSigningSecret: () => stack.signingSecret,
     getNow: () => new Date(),
+    sleep: async () => {},
     sentCodes,
   };
 }
