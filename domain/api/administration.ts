@@ -57,8 +57,7 @@ export type AdministrationRefusalReason =
   | 'lastAdministrator'
   | 'movementsPending'
   | 'balanceRemains'
-  | 'stockRemains'
-  | 'noSuccessor';
+  | 'stockRemains';
 
 export type AdministrationAuditAction =
   | 'workspace.create'
@@ -83,6 +82,8 @@ export type AdministrationAuditAction =
   | 'affiliation.move'
   | 'affiliation.carryOverRemainder'
   | 'affiliation.close'
+  | 'affiliation.reopen'
   | 'sim.add'
   | 'sim.move'
+  | 'sim.reopen'
   | 'sim.close';

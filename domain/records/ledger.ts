@@ -37,6 +37,8 @@ export interface SimBalance {
   msisdnMasked: string;
   uvStock: Amount;
   closed: boolean;
+  /** A late operator row changed its stock after it was closed. It holds no number. */
+  reopened?: true;
   /** The date of its latest stock line. */
   lastLineAt: Date | null;
   /** The latest time that the operator's data reaches. */

@@ -2,7 +2,6 @@ import type { BatchResult } from '../../domain/api/transactions';
 import { chunk, groupBy } from '../../domain/collections';
 import { normalizeAccount } from '../../domain/phoneNumber';
 import type { RowOutcome } from '../../domain/records';
-import { isRefusal } from '../../domain/refusal';
 import {
   countOutcomes,
   findHolding,
@@ -21,23 +20,6 @@ import { loadHoldings } from './holdings';
 import { postRows, type HeldRow } from './postRows';
 
 const ROWS_PER_TRANSACTION = 100;
-
-/** Forwards what late rows posted to a moved SIM. A closed SIM has no successor. */
-async function forwardLateRows(
-  context: ServerContext,
-  networkId: string,
-  affiliationId: string
-): Promise<void> {
-  try {
-    await carryOverRemainder(context, buildOperatorActor(networkId), {
-      affiliationId,
-    });
-  } catch (error) {
-    if (!isRefusal(error, 'noSuccessor')) {
-      throw error;
-    }
-  }
-}
 
 /** Loads a batch from a file or from the feed. Loading it again changes nothing. */
 export async function loadRows(
@@ -87,7 +69,9 @@ export async function loadRows(
         });
       }
       if (affiliationRows.some(({ sim }) => sim.endsAt !== null)) {
-        await forwardLateRows(context, networkId, affiliationId);
+        await carryOverRemainder(context, buildOperatorActor(networkId), {
+          affiliationId,
+        });
       }
     }
   );

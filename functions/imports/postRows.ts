@@ -14,11 +14,8 @@ import { maskCounterpart } from '../../domain/transactions/transactionText';
 import type { ServerContext } from '../context';
 import type { Ledger } from '../ledger/Ledger';
 import { deriveId } from '../services/hashing';
+import { applyOperatorStatus } from '../transactions/applyOperatorStatus';
 import { reconcileSim } from '../transactions/reconcileSim';
-import {
-  applyOperatorStatus,
-  writeTransaction,
-} from '../transactions/transactionWrites';
 
 export interface HeldRow extends CheckedRow {
   sim: SimNumber;
@@ -160,7 +157,7 @@ export async function postRows(
   }
 
   const written = [...writtenById.values()];
-  written.forEach((record) => writeTransaction(context, ledger, record));
+  written.forEach((record) => ledger.setOperatorTransaction(record));
   await updateSims(context, ledger, written);
   return outcomes;
 }

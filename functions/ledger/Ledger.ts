@@ -11,9 +11,11 @@ import type {
   Affiliation,
   BalanceLine,
   Figure,
+  OperatorTransaction,
   SimBalance,
 } from '../../domain/records';
 import { pickScope, type Scope } from '../../domain/scope';
+import { buildReferenceTerms } from '../../domain/transactions/transactionText';
 import type { ServerContext } from '../context';
 import { requireRecord, type Database } from '../services/database';
 import { deriveId } from '../services/hashing';
@@ -42,6 +44,10 @@ export class Ledger {
   private readonly initial: Affiliation;
   private current: Affiliation;
   private readonly lines: BalanceLine[] = [];
+  private readonly operatorTransactions = new Map<
+    string,
+    OperatorTransaction
+  >();
 
   constructor(
     database: Database,
@@ -79,6 +85,12 @@ export class Ledger {
       });
     }
     return posting.entries;
+  }
+
+  /** A later call for the same id replaces the earlier one. */
+  setOperatorTransaction(record: OperatorTransaction): void {
+    this.operatorTransactions.set(record.id, record);
+    this.markChanged();
   }
 
   updateAffiliation(changes: Partial<Omit<Affiliation, ProtectedField>>): void {
@@ -126,6 +138,13 @@ export class Ledger {
       transaction.create(database.getReference('balanceLines', line.id), line);
     }
     writeMonthTotals(database, transaction, current, this.lines);
+    for (const [id, record] of this.operatorTransactions) {
+      transaction.set(database.getReference('transactions', id), record);
+      transaction.set(database.getReference('searchableTransactions', id), {
+        ...record,
+        searchTerms: buildReferenceTerms(record.reference),
+      });
+    }
     for (const sim of Object.values(current.sims)) {
       if (sim !== initial.sims[sim.id]) {
         transaction.set(database.getReference('sims', sim.id), {

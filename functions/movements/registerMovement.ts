@@ -1,8 +1,8 @@
 import type { Movement, MovementClaim } from '../../domain/records';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
-import { runLedgerTransaction, type Ledger } from '../ledger/Ledger';
-import { requireRecord } from '../services/database';
+import { Ledger } from '../ledger/Ledger';
+import { getSnapshots, requireRecord } from '../services/database';
 import { deriveId } from '../services/hashing';
 import { reconcileMovement } from '../transactions/reconcileSim';
 
@@ -16,21 +16,32 @@ function getRequestClaimId(movement: Movement): string {
   return deriveId('request', movement.createdBy, movement.requestId);
 }
 
-/** Reads the movement again, with its claim, inside the ledger's transaction. */
-export async function readRegistration(
+/** A ledger transaction that also reads the movement and its claim, in one request. */
+export function runMovementTransaction<T>(
   { database }: ServerContext,
-  { transaction }: Ledger,
-  movement: Movement
-): Promise<Registration> {
-  const claimId = getRequestClaimId(movement);
-  const [movementSnapshot, claimSnapshot] = await Promise.all([
-    transaction.get(database.getReference('movements', movement.id)),
-    transaction.get(database.getReference('movementClaims', claimId)),
-  ]);
-  return {
-    movement: requireRecord(movementSnapshot),
-    claim: claimSnapshot.data(),
-  };
+  movement: Movement,
+  update: (ledger: Ledger, registration: Registration) => Promise<T>
+): Promise<T> {
+  const { id, affiliationId } = movement;
+  return database.runTransaction(affiliationId, async (transaction) => {
+    const [affiliation, current, claim] = await getSnapshots(
+      transaction,
+      database.getReference('affiliations', affiliationId),
+      database.getReference('movements', id),
+      database.getReference('movementClaims', getRequestClaimId(movement))
+    );
+    const ledger = new Ledger(
+      database,
+      transaction,
+      requireRecord(affiliation)
+    );
+    const result = await update(ledger, {
+      movement: requireRecord(current),
+      claim: claim.data(),
+    });
+    ledger.flush();
+    return result;
+  });
 }
 
 export function isDuplicate({ movement, claim }: Registration): boolean {
@@ -98,11 +109,10 @@ export function registerMovement(
   context: ServerContext,
   movement: Movement
 ): Promise<void> {
-  return runLedgerTransaction(
+  return runMovementTransaction(
     context,
-    movement.affiliationId,
-    async (ledger) => {
-      const registration = await readRegistration(context, ledger, movement);
+    movement,
+    async (ledger, registration) => {
       writeRegistration(context, ledger, registration);
       const current = registration.movement;
       const status = isDuplicate(registration) ? 'rejected' : current.status;

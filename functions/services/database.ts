@@ -190,3 +190,11 @@ export function requireRecord<T>(snapshot: DocumentSnapshot<T>): T {
   }
   return record;
 }
+
+/** `transaction.getAll`, typed for references to different collections. */
+export function getSnapshots<Records extends unknown[]>(
+  transaction: Transaction,
+  ...references: { [Index in keyof Records]: DocumentReference<Records[Index]> }
+): Promise<{ [Index in keyof Records]: DocumentSnapshot<Records[Index]> }> {
+  return transaction.getAll(...references) as never;
+}

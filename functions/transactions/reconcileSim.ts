@@ -15,7 +15,6 @@ import {
   loadPairingPool,
   POOL_MARGIN_MS,
 } from './pairingPool';
-import { writeTransaction } from './transactionWrites';
 
 /** `transfers` and `movements` are what the transaction is about to commit. */
 interface SimChange extends Partial<Link> {
@@ -28,7 +27,7 @@ function writeReconciliation(
   ledger: Ledger,
   { transfers, movements }: Reconciliation
 ): void {
-  transfers.forEach((transfer) => writeTransaction(context, ledger, transfer));
+  transfers.forEach((transfer) => ledger.setOperatorTransaction(transfer));
   for (const { id, ...pairing } of movements) {
     ledger.markChanged();
     ledger.transaction.update(

@@ -1,3 +1,4 @@
+import { hasRemainder } from '../../domain/administration/remainder';
 import type { TransactionAuditAction } from '../../domain/api/transactions';
 import type {
   Actor,
@@ -7,9 +8,11 @@ import type {
 import { Refusal } from '../../domain/refusal';
 import { canSettle } from '../../domain/transactions/reconciliation';
 import { assertSupervisor, requireInScope } from '../access';
+import { carryOverRemainder } from '../administration/affiliations/carryOverRemainder';
 import { writeAuditEntry } from '../audit';
 import type { ServerContext } from '../context';
 import { runLedgerTransaction, type Ledger } from '../ledger/Ledger';
+import { buildOperatorActor } from '../operator/operatorActor';
 import { requireRecord } from '../services/database';
 
 export type AnomalyKind = 'unmatchedTransfer' | 'conflictingRow';
@@ -31,12 +34,12 @@ export function assertOpenAnomaly(
 }
 
 /** Checks the actor's rights, then runs `update` on the current transaction record. */
-export async function runSettlement<T>(
+export async function runSettlement(
   context: ServerContext,
   actor: Actor,
   transactionId: string,
-  update: (ledger: Ledger, record: OperatorTransaction) => Promise<T>
-): Promise<T> {
+  update: (ledger: Ledger, record: OperatorTransaction) => Promise<void>
+): Promise<void> {
   assertSupervisor(actor);
   const reference = context.database.getReference(
     'transactions',
@@ -49,9 +52,23 @@ export async function runSettlement<T>(
       `User ${actor.userId} is the agent of transaction ${record.id}`
     );
   }
-  return runLedgerTransaction(context, record.affiliationId, async (ledger) =>
-    update(ledger, requireRecord(await ledger.transaction.get(reference)))
+  const { affiliationId } = record;
+  const leavesRemainder = await runLedgerTransaction(
+    context,
+    affiliationId,
+    async (ledger) => {
+      await update(
+        ledger,
+        requireRecord(await ledger.transaction.get(reference))
+      );
+      return hasRemainder(ledger.affiliation);
+    }
   );
+  if (leavesRemainder) {
+    await carryOverRemainder(context, buildOperatorActor(actor.networkId), {
+      affiliationId,
+    });
+  }
 }
 
 interface Settlement {

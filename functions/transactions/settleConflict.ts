@@ -8,9 +8,9 @@ import { buildTransactionEvent } from '../../domain/transactions/transactionEffe
 import type { ServerContext } from '../context';
 import type { Ledger } from '../ledger/Ledger';
 import { requireRecord } from '../services/database';
+import { applyOperatorStatus } from './applyOperatorStatus';
 import { reconcileSim } from './reconcileSim';
 import { settleAnomaly } from './settleAnomaly';
-import { applyOperatorStatus, writeTransaction } from './transactionWrites';
 
 /** Follows earlier replacements to the version of a row that is in the books. */
 async function getStandingVersion(
@@ -66,7 +66,7 @@ async function replaceStandingVersion(
     replacedById: record.id,
   };
   const versions = [replaced, applyOperatorStatus(ledger, record)];
-  versions.forEach((version) => writeTransaction(context, ledger, version));
+  versions.forEach((version) => ledger.setOperatorTransaction(version));
   const transfers = versions.filter(({ transfer }) => transfer);
   if (transfers.length > 0) {
     const linkedMovements = await context.database.getRecords(
@@ -107,6 +107,6 @@ export function discardConflictingRow(
     resolution: 'discarded',
     action: 'transaction.discard',
     apply: (ledger, record) =>
-      writeTransaction(context, ledger, { ...record, status: 'rejected' }),
+      ledger.setOperatorTransaction({ ...record, status: 'rejected' }),
   });
 }

@@ -3,7 +3,6 @@ import type { Actor } from '../../domain/records';
 import { buildTransactionEvent } from '../../domain/transactions/transactionEffect';
 import type { ServerContext } from '../context';
 import { settleAnomaly } from './settleAnomaly';
-import { writeTransaction } from './transactionWrites';
 
 export function markOwnTransfer(
   context: ServerContext,
@@ -17,7 +16,7 @@ export function markOwnTransfer(
     action: 'transaction.markOwn',
     apply(ledger, record) {
       ledger.postEvent(buildTransactionEvent(record));
-      writeTransaction(context, ledger, { ...record, status: 'validated' });
+      ledger.setOperatorTransaction({ ...record, status: 'validated' });
     },
   });
 }
@@ -34,6 +33,6 @@ export function dismissTransfer(
     resolution: 'dismissed',
     action: 'transaction.dismiss',
     apply: (ledger, record) =>
-      writeTransaction(context, ledger, { ...record, status: 'rejected' }),
+      ledger.setOperatorTransaction({ ...record, status: 'rejected' }),
   });
 }

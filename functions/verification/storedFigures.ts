@@ -1,5 +1,5 @@
 import type { Month } from '../../domain/calendar';
-import { FIGURE_KINDS, getMonthTotalId } from '../../domain/ledger/breakdown';
+import { getMonthTotalId, listKindTotals } from '../../domain/ledger/breakdown';
 import {
   FIGURES,
   type Affiliation,
@@ -59,13 +59,13 @@ export function listMonthFigures(
       location: `${path} ${figure}`,
       stored: String(total?.[figure] ?? 0),
     },
-    ...FIGURE_KINDS[figure].map((kind) => ({
+    ...listKindTotals(total, figure).map(({ kind, amount }) => ({
       ...ANY_LINE,
       figure,
       month,
       kind,
       location: `${path} kinds.${figure}.${kind}`,
-      stored: String(total?.kinds[figure]?.[kind] ?? 0),
+      stored: amount,
     })),
   ]);
 }

@@ -5,15 +5,17 @@ export class InjectedCrash extends Error {}
 
 /** Notes in `trace` the affiliation version that is read, and whether any is set. */
 function traceTransaction(transaction, trace) {
+  function traceSnapshot(snapshot) {
+    if (snapshot.ref?.parent.id === 'affiliations') {
+      trace.affiliationId = snapshot.id;
+      trace.version = snapshot.get('version');
+    }
+    return snapshot;
+  }
   const overrides = {
-    async get(target) {
-      const snapshot = await transaction.get(target);
-      if (target.parent?.id === 'affiliations') {
-        trace.affiliationId = target.id;
-        trace.version = snapshot.get('version');
-      }
-      return snapshot;
-    },
+    get: async (target) => traceSnapshot(await transaction.get(target)),
+    getAll: async (...references) =>
+      (await transaction.getAll(...references)).map(traceSnapshot),
     set(...args) {
       trace.hasWrites = true;
       return transaction.set(...args);

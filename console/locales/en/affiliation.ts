@@ -47,11 +47,11 @@ export const affiliation = {
   close: 'Close affiliation',
   closeTitle: 'Close this affiliation?',
   closeDescription:
-    'Every balance must be 0, with every operator file imported. Its history is kept, but it cannot be reopened.',
+    'Every balance must be 0, with every operator file imported. Its history is kept. Only a late operator transaction reopens it.',
   remainder:
     'Operator transactions were posted after the closure, and left a balance behind.',
   carryOver: 'Carry over',
   carryOverTitle: 'Carry the remainder over?',
   carryOverDescription:
-    'It goes where the move took the rest. The network’s totals do not change.',
+    'It goes where the move took the rest. Without a move, the SIM or the affiliation reopens.',
 };

@@ -48,11 +48,11 @@ export const affiliation = {
   close: 'Clôturer l’affiliation',
   closeTitle: 'Clôturer cette affiliation ?',
   closeDescription:
-    'Tous les soldes doivent être à 0, tous les fichiers de l’opérateur étant importés. Son historique est conservé, mais elle ne pourra pas être rouverte.',
+    'Tous les soldes doivent être à 0, tous les fichiers de l’opérateur étant importés. Son historique est conservé. Seule une transaction tardive de l’opérateur peut la rouvrir.',
   remainder:
     'Des transactions de l’opérateur ont été comptabilisées après la clôture et ont laissé un reliquat.',
   carryOver: 'Reporter',
   carryOverTitle: 'Reporter le reliquat ?',
   carryOverDescription:
-    'Il rejoint les soldes déjà transférés. Les totaux du réseau ne changent pas.',
+    'Il rejoint les soldes déjà transférés. Sans transfert, la SIM ou l’affiliation est rouverte.',
 };

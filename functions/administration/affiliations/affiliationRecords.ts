@@ -102,16 +102,17 @@ export async function readLedger(
 }
 
 /** Like `runLedgerTransaction`, for an `affiliationId` that a caller supplied. */
-export function runAffiliationTransaction(
+export function runAffiliationTransaction<T>(
   context: ServerContext,
   actor: Actor,
   affiliationId: string,
-  update: (ledger: Ledger) => Promise<void>
-): Promise<void> {
+  update: (ledger: Ledger) => Promise<T>
+): Promise<T> {
   return context.database.runTransaction(affiliationId, async (transaction) => {
     const ledger = await readLedger(context, transaction, actor, affiliationId);
-    await update(ledger);
+    const result = await update(ledger);
     ledger.flush();
+    return result;
   });
 }
 

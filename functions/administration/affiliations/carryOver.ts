@@ -17,7 +17,7 @@ export interface Transfer {
 
 export type MovingSim = SimBalance & { accounts: string[] };
 
-/** A record is closed once, so the id of its replacement follows from its own. */
+/** A record is moved once, so the id of its replacement follows from its own. */
 export function getSuccessorId(closedRecordId: string): string {
   return deriveId('successor', closedRecordId);
 }
@@ -81,6 +81,9 @@ export async function readMovingSim(
   transaction: Transaction,
   sim: SimBalance
 ): Promise<MovingSim> {
+  if (sim.reopened) {
+    return { ...sim, accounts: [] };
+  }
   const reference = database.getReference('simNumbers', sim.id);
   const { accounts } = requireRecord(await transaction.get(reference));
   return { ...sim, accounts };
@@ -96,5 +99,8 @@ export function transferSim(
   const id = getSuccessorId(sim.id);
   endSim(context, source, sim.id, origin.at);
   startSim(context, target, { ...sim, id, startsAt: origin.at });
+  if (sim.reopened) {
+    target.updateSim(id, { reopened: true });
+  }
   transferStock(transfer, sim, { kind: 'opening', simId: id });
 }

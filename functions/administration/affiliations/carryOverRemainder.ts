@@ -1,108 +1,150 @@
 import {
+  hasBalance,
   hasRemainder,
   listClosedSimsWithStock,
 } from '../../../domain/administration/remainder';
 import type { Input } from '../../../domain/api';
-import type { Actor, Collections } from '../../../domain/records';
-import { Refusal } from '../../../domain/refusal';
+import { indexById } from '../../../domain/collections';
+import { listOpenSims } from '../../../domain/ledger/balances';
+import type { Actor, Sim } from '../../../domain/records';
 import type { ServerContext } from '../../context';
-import type { Ledger } from '../../ledger/Ledger';
+import { Ledger } from '../../ledger/Ledger';
 import { describeChanges } from '../describeChanges';
 import { auditAffiliation } from './affiliationAudit';
-import { readLedger, runAffiliationTransaction } from './affiliationRecords';
+import { runAffiliationTransaction } from './affiliationRecords';
 import {
   getSuccessorId,
   transferDebtAndSavings,
+  transferSim,
   transferStock,
   transferStockDebt,
   type Transfer,
 } from './carryOver';
 import { buildOrigin } from './openingBalances';
 
-async function findOpenSuccessor<Name extends 'affiliations' | 'sims'>(
-  context: ServerContext,
-  ledger: Ledger,
-  collection: Name,
-  id: string
-): Promise<Collections[Name] | undefined> {
-  const reference = context.database.getReference(
-    collection,
-    getSuccessorId(id)
-  );
-  const successor = (await ledger.transaction.get(reference)).data();
-  return successor?.closed
-    ? findOpenSuccessor(context, ledger, collection, successor.id)
-    : successor;
+/** The records that replaced an affiliation and its closed SIMs, by id. */
+interface Successors {
+  sims: Map<string, Sim>;
+  ledgers: Map<string, Ledger>;
 }
 
-async function transferRemainder(
+async function readSuccessors(
+  { database }: ServerContext,
+  { affiliation, transaction }: Ledger
+): Promise<Successors> {
+  const sims = await database.getRecords(
+    'sims',
+    listClosedSimsWithStock(affiliation).map(({ id }) => getSuccessorId(id)),
+    transaction
+  );
+  const affiliations = await database.getRecords(
+    'affiliations',
+    [getSuccessorId(affiliation.id), ...sims.map((sim) => sim.affiliationId)],
+    transaction
+  );
+  return {
+    sims: indexById(sims),
+    ledgers: new Map(
+      affiliations.map((successor) => [
+        successor.id,
+        new Ledger(database, transaction, successor),
+      ])
+    ),
+  };
+}
+
+function forwardOrReopenSims(
+  context: ServerContext,
+  actor: Actor,
+  { source, origin }: Omit<Transfer, 'target'>,
+  successors: Successors
+): void {
+  for (const sim of listClosedSimsWithStock(source.affiliation)) {
+    const successor = successors.sims.get(getSuccessorId(sim.id));
+    const target = successor && successors.ledgers.get(successor.affiliationId);
+    if (successor && target) {
+      const transfer = { source, target, origin };
+      transferStock(transfer, sim, { kind: 'movement', simId: successor.id });
+      transferStockDebt(transfer, sim, successor.id);
+    } else {
+      source.updateSim(sim.id, { closed: false, reopened: true });
+      auditAffiliation(context, source, {
+        actor,
+        action: 'sim.reopen',
+        simId: sim.id,
+      });
+    }
+  }
+}
+
+function forwardOrReopenAffiliation(
+  context: ServerContext,
+  actor: Actor,
+  { source, origin }: Omit<Transfer, 'target'>,
+  successors: Successors
+): void {
+  const { affiliation } = source;
+  if (!affiliation.closed || !hasBalance(affiliation)) {
+    return;
+  }
+  const target = successors.ledgers.get(getSuccessorId(affiliation.id));
+  if (target) {
+    const transfer = { source, target, origin };
+    for (const reopenedSim of listOpenSims(affiliation)) {
+      transferSim(context, transfer, { ...reopenedSim, accounts: [] });
+    }
+    transferDebtAndSavings(transfer, 'movement');
+  } else {
+    source.updateAffiliation({ closed: false });
+    auditAffiliation(context, source, { actor, action: 'affiliation.reopen' });
+  }
+}
+
+/** Returns the ids of the affiliations that may have received a remainder. */
+async function forwardRemainder(
   context: ServerContext,
   actor: Actor,
   source: Ledger
-): Promise<void> {
-  const { affiliation, transaction } = source;
+): Promise<string[]> {
+  const before = source.affiliation;
+  if (!hasRemainder(before)) {
+    return [];
+  }
+  const successors = await readSuccessors(context, source);
   const origin = buildOrigin('carryOver', actor, context.getNow());
-  // One Ledger per affiliation: a SIM can have come back to the source.
-  const ledgers = new Map([[affiliation.id, source]]);
-  async function readTransfer(targetId: string): Promise<Transfer> {
-    const target =
-      ledgers.get(targetId) ??
-      (await readLedger(context, transaction, actor, targetId));
-    ledgers.set(targetId, target);
-    return { source, target, origin };
-  }
+  forwardOrReopenSims(context, actor, { source, origin }, successors);
+  forwardOrReopenAffiliation(context, actor, { source, origin }, successors);
+  successors.ledgers.forEach((target) => target.flush());
 
-  for (const sim of listClosedSimsWithStock(affiliation)) {
-    const successor = await findOpenSuccessor(context, source, 'sims', sim.id);
-    if (successor !== undefined) {
-      const transfer = await readTransfer(successor.affiliationId);
-      transferStock(transfer, sim, { kind: 'movement', simId: successor.id });
-      transferStockDebt(transfer, sim, successor.id);
-    }
+  const { cashDebt, savings, uvStock } = source.affiliation;
+  const details = describeChanges(before, { cashDebt, savings, uvStock });
+  if (details !== null) {
+    auditAffiliation(context, source, {
+      actor,
+      action: 'affiliation.carryOverRemainder',
+      details,
+    });
   }
-  if (affiliation.closed) {
-    const successor = await findOpenSuccessor(
-      context,
-      source,
-      'affiliations',
-      affiliation.id
-    );
-    if (successor !== undefined) {
-      transferDebtAndSavings(await readTransfer(successor.id), 'movement');
-    }
-  }
-  ledgers.delete(affiliation.id);
-  ledgers.forEach((target) => target.flush());
+  return [...successors.ledgers.keys()];
 }
 
-/** Forwards what operator files posted to an affiliation or its SIMs after they moved. */
-export function carryOverRemainder(
+/**
+ * Clears what late operator rows posted to closed records. A record that was
+ * moved forwards it to its successor; any other reopens, so that it can be settled.
+ */
+export async function carryOverRemainder(
   context: ServerContext,
   actor: Actor,
   { affiliationId }: Input<'carryOverRemainder'>
 ): Promise<void> {
-  return runAffiliationTransaction(
+  const successorIds = await runAffiliationTransaction(
     context,
     actor,
     affiliationId,
-    async (ledger) => {
-      const before = ledger.affiliation;
-      if (!hasRemainder(before)) {
-        return;
-      }
-      await transferRemainder(context, actor, ledger);
-      if (ledger.affiliation === before) {
-        throw new Refusal(
-          'noSuccessor',
-          `The remainder of affiliation ${affiliationId} is on records that were not moved`
-        );
-      }
-      const { cashDebt, savings, uvStock } = ledger.affiliation;
-      auditAffiliation(context, ledger, {
-        actor,
-        action: 'affiliation.carryOverRemainder',
-        details: { ...describeChanges(before, { cashDebt, savings, uvStock }) },
-      });
-    }
+    (ledger) => forwardRemainder(context, actor, ledger)
   );
+  // A successor may have been moved or closed in its turn.
+  for (const successorId of successorIds) {
+    await carryOverRemainder(context, actor, { affiliationId: successorId });
+  }
 }

@@ -1,4 +1,5 @@
 import type { NewSim } from '../../../domain/administration/affiliationSchemas';
+import { maskPhoneNumber } from '../../../domain/phoneNumber';
 import type { Actor, Affiliation, LineOrigin } from '../../../domain/records';
 import { createFieldRefusal } from '../../../domain/validation';
 import type { ServerContext } from '../../context';
@@ -49,6 +50,7 @@ export function openSim(
   const { id: simId } = sim;
   startSim(context, ledger, {
     id: simId,
+    msisdnMasked: maskPhoneNumber(sim.msisdn),
     accounts: listAccounts(sim),
     startsAt: origin.at,
   });

@@ -4,9 +4,14 @@ import {
   type NewSim,
 } from '../../../domain/administration/affiliationSchemas';
 import { listOpenSims } from '../../../domain/ledger/balances';
-import { maskPhoneNumber, normalizeAccount } from '../../../domain/phoneNumber';
+import { normalizeAccount } from '../../../domain/phoneNumber';
 import { buildAccountHoldingsQuery } from '../../../domain/queries/transactions';
-import type { Actor, Affiliation, SimNumber } from '../../../domain/records';
+import type {
+  Actor,
+  Affiliation,
+  SimBalance,
+  SimNumber,
+} from '../../../domain/records';
 import { createFieldRefusal } from '../../../domain/validation';
 import type { ServerContext } from '../../context';
 import type { Ledger } from '../../ledger/Ledger';
@@ -61,14 +66,16 @@ export function assertRoomForSim(
   }
 }
 
+type StartingSim = Pick<SimNumber, 'id' | 'accounts' | 'startsAt'> &
+  Pick<SimBalance, 'msisdnMasked'>;
+
 /** Adds an empty SIM that holds `accounts` from `startsAt` on. */
 export function startSim(
   { database }: ServerContext,
   ledger: Ledger,
-  { id, accounts, startsAt }: Pick<SimNumber, 'id' | 'accounts' | 'startsAt'>
+  { id, msisdnMasked, accounts, startsAt }: StartingSim
 ): void {
-  const [nationalNumber = ''] = accounts;
-  ledger.addSim(id, maskPhoneNumber(nationalNumber));
+  ledger.addSim(id, msisdnMasked);
   ledger.transaction.create(database.getReference('simNumbers', id), {
     id,
     networkId: ledger.affiliation.networkId,
@@ -86,7 +93,9 @@ export function endSim(
   endsAt: Date
 ): void {
   ledger.updateSim(simId, { closed: true });
-  ledger.transaction.update(database.getReference('simNumbers', simId), {
-    endsAt,
-  });
+  if (!ledger.affiliation.sims[simId]?.reopened) {
+    ledger.transaction.update(database.getReference('simNumbers', simId), {
+      endsAt,
+    });
+  }
 }

@@ -2,7 +2,6 @@ import type { Language } from '../../../domain/language';
 
 const en = {
   title: 'Account statement',
-  period: 'Period',
   currency: 'Amounts in Guinean francs (GNF)',
   summary: 'Summary',
   debtSign:
@@ -31,7 +30,6 @@ export type StatementTexts = typeof en;
 
 const fr: StatementTexts = {
   title: 'Relevé de compte',
-  period: 'Période',
   currency: 'Montants en francs guinéens (GNF)',
   summary: 'Synthèse',
   debtSign:

@@ -10,8 +10,6 @@ export const administrationTexts = {
     balanceRemains: 'Cash debt, savings and every SIM’s stock must be 0 first.',
     stockRemains:
       'This SIM still holds {{amount}}. Record a UV return, or move the SIM.',
-    noSuccessor:
-      'This was closed without a move, so no affiliation follows it. Record an adjustment on the affiliation that should bear the amount.',
   },
   validation: {
     alreadyUsed: 'This is already in use.',
@@ -87,11 +85,13 @@ export const administrationTexts = {
       move: 'Affiliation moved',
       carryOverRemainder: 'Remainder carried over',
       close: 'Affiliation closed',
+      reopen: 'Affiliation reopened',
     },
     sim: {
       add: 'SIM added',
       move: 'SIM moved',
       close: 'SIM closed',
+      reopen: 'SIM reopened',
     },
   },
 };

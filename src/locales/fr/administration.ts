@@ -11,8 +11,6 @@ export const administrationTexts = {
       'La dette espèces, l’épargne et le stock de chaque SIM doivent d’abord être à 0.',
     stockRemains:
       'Cette SIM porte encore {{amount}}. Saisissez un retour d’UV ou transférez la SIM.',
-    noSuccessor:
-      'La clôture s’est faite sans transfert : aucune affiliation ne prend la suite. Saisissez une régularisation sur l’affiliation qui doit porter ce montant.',
   },
   validation: {
     alreadyUsed: 'Cette valeur est déjà utilisée.',
@@ -91,11 +89,13 @@ export const administrationTexts = {
       move: 'Affiliation transférée',
       carryOverRemainder: 'Reliquat reporté',
       close: 'Affiliation clôturée',
+      reopen: 'Affiliation rouverte',
     },
     sim: {
       add: 'SIM ajoutée',
       move: 'SIM transférée',
       close: 'SIM clôturée',
+      reopen: 'SIM rouverte',
     },
   },
 };

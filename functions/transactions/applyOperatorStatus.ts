@@ -1,29 +1,7 @@
 import { sumEntries } from '../../domain/ledger/posting';
 import type { OperatorTransaction } from '../../domain/records';
 import { buildTransactionEvent } from '../../domain/transactions/transactionEffect';
-import { buildReferenceTerms } from '../../domain/transactions/transactionText';
-import type { ServerContext } from '../context';
 import type { Ledger } from '../ledger/Ledger';
-
-/** The only writer of transactions, so that the searchable copy cannot drift. */
-export function writeTransaction(
-  { database }: ServerContext,
-  ledger: Ledger,
-  record: OperatorTransaction
-): void {
-  ledger.markChanged();
-  ledger.transaction.set(
-    database.getReference('transactions', record.id),
-    record
-  );
-  ledger.transaction.set(
-    database.getReference('searchableTransactions', record.id),
-    {
-      ...record,
-      searchTerms: buildReferenceTerms(record.reference),
-    }
-  );
-}
 
 /**
  * Gives a transaction the status that its operator status implies, and posts a
