@@ -2,7 +2,7 @@ import { CFB, read, utils, write } from '@e965/xlsx';
 import { readSpreadsheet } from '../../console/services/readSpreadsheet';
 import { writeSpreadsheet } from '../../console/services/writeSpreadsheet';
 import { MAX_IMPORT_FILE_BYTES } from '../../domain/limits';
-import { catchTableError } from '../support/operatorFiles';
+import { catchTableError } from '../support/tables';
 
 const readCells = (bytes) =>
   readSpreadsheet(bytes)[0].rows.map(({ cells }) => cells);

@@ -127,6 +127,14 @@ export async function createTestNetwork(
       return movement;
     },
 
+    reverseMovement({ id: reversesId, amount }) {
+      return this.addValidatedMovement({
+        type: 'reversal',
+        amount,
+        reversesId,
+        note: 'Erreur de saisie',
+      });
+    },
     /** Adds an agent at a new point of sale. */
     async addAgent(displayName, agentBranchId = branchId) {
       const agentPosId = await builder.addPointOfSale(

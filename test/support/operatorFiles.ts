@@ -1,43 +1,14 @@
-import { utils, write } from '@e965/xlsx';
 import moment from 'moment-timezone';
-import seedrandom from 'seedrandom';
 import { readSpreadsheet } from '../../console/services/readSpreadsheet';
-import {
-  getDay,
-  getTimeRange,
-  SECOND_MS,
-  type Period,
-} from '../../domain/calendar';
-import { chunk, groupBy } from '../../domain/collections';
-import { CURRENCY } from '../../domain/money';
+import { getDay, type Period } from '../../domain/calendar';
+import { groupBy } from '../../domain/collections';
 import type {
   OperatorFile,
   OperatorRow,
 } from '../../domain/operatorFiles/operatorFile';
 import { readOperatorFile } from '../../domain/operatorFiles/readOperatorFile';
-import {
-  TableError,
-  type Cell,
-  type Field,
-  type Sheet,
-} from '../../domain/tables';
-
-export const FILE_FORMATS = ['csv', 'xlsx', 'xls'] as const;
-export type FileFormat = (typeof FILE_FORMATS)[number];
-export type Grid = (string | number)[][];
-
-export interface RowOptions {
-  seed: string | number;
-  rowCount: number;
-  accounts?: readonly string[];
-  period?: Period;
-  timezone?: string;
-  /** Shares of the rows, from 0 to 1. */
-  failedRatio?: number;
-  transferRatio?: number;
-  /** False for rows that an MTN file must hold. */
-  hasCommission?: boolean;
-}
+import { DEFAULT_PERIOD, DEFAULT_TIMEZONE } from './generatedRows';
+import { encodeGrid, type FileFormat, type Grid } from './grids';
 
 export interface FileOptions {
   /** CSV by default. SheetJS needs about a minute to write 30,000 rows of xls. */
@@ -52,10 +23,6 @@ export interface OrangeOptions extends FileOptions {
   /** Francs by account; 0 by default. An account named here needs no row. */
   openingBalances?: Record<string, number>;
 }
-
-const DEFAULT_TIMEZONE = 'Africa/Conakry';
-const DEFAULT_PERIOD = { start: '2027-01-05', end: '2027-01-05' };
-const XLS_SHEET_ROW_COUNT = 65_536;
 const FRENCH_STATUSES = {
   succeeded: 'Succès',
   failed: 'Echec',
@@ -73,84 +40,6 @@ const MTN_HEADER =
 const ORANGE_HEADER =
   'N°,Date,Heure,Référence,Service,Paiement,Statut,Mode,N° de Compte,Wallet,' +
   'N° Pseudo,N° de Compte,Wallet,Débit,Crédit,Compte: 620000001,Sous-réseau';
-
-/** Returns rows in time order, with references that are unique for a seed. */
-export function generateOperatorRows({
-  seed,
-  rowCount,
-  accounts = ['620000002'],
-  period = DEFAULT_PERIOD,
-  timezone = DEFAULT_TIMEZONE,
-  failedRatio = 0.1,
-  transferRatio = 0.02,
-  hasCommission = true,
-}: RowOptions): OperatorRow[] {
-  const random = seedrandom(String(seed));
-  const pickInteger = (limit: number) => Math.floor(random() * limit);
-  const { from, until } = getTimeRange(period, timezone);
-  const secondCount = (until.getTime() - from.getTime()) / SECOND_MS;
-  const series = 100_000 + pickInteger(900_000);
-  return Array.from({ length: rowCount }, (_unused, index) => {
-    const second = Math.floor(((index + random()) * secondCount) / rowCount);
-    const at = new Date(from.getTime() + second * SECOND_MS).toISOString();
-    const direction = random() < 0.5 ? 'send' : 'receive';
-    const transfer = random() < transferRatio;
-    const status = random() < failedRatio ? 'failed' : 'succeeded';
-    const amount = 500 * (1 + pickInteger(4_000));
-    const earnsCommission =
-      hasCommission && !transfer && status === 'succeeded';
-    const prefix = transfer ? 'PP' : { send: 'CI', receive: 'CO' }[direction];
-    const timestamp = at.slice(2, 16).replace(/[-:]/g, '').replace('T', '.');
-    return {
-      reference: `${prefix}${timestamp}.A${series}${index}`,
-      account: accounts[pickInteger(accounts.length)]!,
-      direction,
-      transfer,
-      amount: String(amount),
-      commission: (earnsCommission ? amount * 0.0019 : 0).toFixed(2),
-      counterpart: String(621_000_000 + pickInteger(1_000_000)),
-      status,
-      at,
-      currency: CURRENCY,
-    };
-  });
-}
-
-export function formatCsv(
-  grid: Grid,
-  separator = ',',
-  lineEnd = '\r\n'
-): string {
-  const quoteCell = (cell: string | number) =>
-    String(cell).includes(separator) || /["\n]/.test(String(cell))
-      ? `"${String(cell).replace(/"/g, '""')}"`
-      : cell;
-  return grid
-    .map((row) => row.map(quoteCell).join(separator) + lineEnd)
-    .join('');
-}
-
-export function encodeGrid(grid: Grid, format: FileFormat = 'csv'): Buffer {
-  if (format === 'csv') {
-    return Buffer.from(formatCsv(grid));
-  }
-  const workbook = utils.book_new();
-  const pages = format === 'xls' ? chunk(grid, XLS_SHEET_ROW_COUNT) : [grid];
-  for (const page of pages) {
-    const cells = page.map((row) =>
-      row.map((cell) => (cell === '' ? null : cell))
-    );
-    utils.book_append_sheet(
-      workbook,
-      utils.aoa_to_sheet(cells, { dense: true })
-    );
-  }
-  return write(workbook, {
-    type: 'buffer',
-    bookType: format,
-    compression: true,
-  });
-}
 
 function formatTime(
   row: OperatorRow,
@@ -315,34 +204,9 @@ export function buildOrangeFile(
   return encodeGrid(buildOrangeGrid(rows, options), options.format);
 }
 
-/** The layout has no commission column. */
 export function readOperatorBytes(
   content: Uint8Array | string,
   timezone = DEFAULT_TIMEZONE
 ): OperatorFile {
   return readOperatorFile(readSpreadsheet(Buffer.from(content)), timezone);
-}
-
-export function buildSheet(grid: Cell[][], name = 'Sheet1'): Sheet {
-  return {
-    name,
-    rows: grid.map((cells, index) => ({ rowNumber: index + 1, cells })),
-  };
-}
-
-export function buildField(cell: Cell): Field {
-  return { sheetName: null, rowNumber: 2, column: 'Column', cell };
-}
-
-/** Returns the refusal that `action` throws, and fails if there is none. */
-export function catchTableError(action: () => unknown): TableError {
-  try {
-    action();
-  } catch (error) {
-    if (error instanceof TableError) {
-      return error;
-    }
-    throw error;
-  }
-  throw new Error('expected action to throw a TableError');
 }

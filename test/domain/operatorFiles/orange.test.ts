@@ -1,11 +1,11 @@
 import { readOperatorFile } from '../../../domain/operatorFiles/readOperatorFile';
+import { formatCsv } from '../../support/grids';
 import {
   buildOrangeFile,
   buildOrangeGrid,
-  buildSheet,
-  formatCsv,
   readOperatorBytes,
 } from '../../support/operatorFiles';
+import { buildSheet } from '../../support/tables';
 import { getRefusal, loadExpectedRows, loadSampleGrid } from './samples';
 
 const GRID = loadSampleGrid('orange-daily.xls');

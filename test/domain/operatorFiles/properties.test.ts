@@ -1,13 +1,11 @@
 import fc from 'fast-check';
 import { TableError } from '../../../domain/tables';
+import { generateOperatorRows } from '../../support/generatedRows';
+import { encodeGrid, FILE_FORMATS, formatCsv } from '../../support/grids';
 import {
   buildMtnGrid,
   buildOrangeGrid,
   buildPlainGrid,
-  encodeGrid,
-  FILE_FORMATS,
-  formatCsv,
-  generateOperatorRows,
   readOperatorBytes,
 } from '../../support/operatorFiles';
 

@@ -1,13 +1,8 @@
 import { MAX_IMPORT_FILE_ROW_COUNT } from '../../../domain/limits';
 import { readOperatorFile } from '../../../domain/operatorFiles/readOperatorFile';
-import {
-  buildSheet,
-  catchTableError,
-  encodeGrid,
-  FILE_FORMATS,
-  formatCsv,
-  readOperatorBytes,
-} from '../../support/operatorFiles';
+import { encodeGrid, FILE_FORMATS, formatCsv } from '../../support/grids';
+import { readOperatorBytes } from '../../support/operatorFiles';
+import { buildSheet, catchTableError } from '../../support/tables';
 import {
   getRefusal,
   loadExpectedRows,

@@ -1,12 +1,10 @@
+import { read, utils } from '@e965/xlsx';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { read, utils } from '@e965/xlsx';
 import type { OperatorRow } from '../../../domain/operatorFiles/operatorFile';
-import {
-  catchTableError,
-  readOperatorBytes,
-  type Grid,
-} from '../../support/operatorFiles';
+import type { Grid } from '../../support/grids';
+import { readOperatorBytes } from '../../support/operatorFiles';
+import { catchTableError } from '../../support/tables';
 
 export const SAMPLE_NAMES = [
   'orange-daily.xls',

@@ -9,7 +9,8 @@ import {
   readText,
   readWholeAmount,
 } from '../../../domain/tables';
-import { buildField, catchTableError } from '../../support/operatorFiles';
+import { catchTableError } from '../../support/tables';
+import { buildField } from '../../support/tables';
 
 const getCause = (readField, cell) =>
   catchTableError(() => readField(buildField(cell))).cause;

@@ -1,5 +1,5 @@
 import { findTable, getField } from '../../../domain/tables';
-import { buildSheet, catchTableError } from '../../support/operatorFiles';
+import { buildSheet, catchTableError } from '../../support/tables';
 
 const COLUMNS = {
   name: { names: ['Nom', 'Name'] },
