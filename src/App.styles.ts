@@ -14,7 +14,7 @@ export const fontSize = {
 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
-export const SPLIT_VIEW_MIN_WIDTH = 720;
+export const WIDE_WINDOW_MIN_WIDTH = 720;
 
 /** A QR code is scanned best dark on light, whatever the theme. */
 export const QR_COLORS = { foreground: '#1a1a1a', background: '#ffffff' };

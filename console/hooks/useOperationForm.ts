@@ -1,10 +1,11 @@
+import { useRef } from 'react';
 import {
   OPERATION_SCHEMAS,
   type Operation,
   type Payload,
   type Result,
 } from '../../domain/api';
-import { useForm, useRequestId, useToast, type Form } from '../../src/hooks';
+import { createRequestId, useForm, useToast, type Form } from '../../src/hooks';
 import { useAdministration } from './useAdministration';
 import { useConsoleText } from './useConsoleText';
 
@@ -22,14 +23,21 @@ export function useOperationForm<Name extends Operation, Values extends object>(
 ): Form<Values> {
   const t = useConsoleText();
   const showToast = useToast();
-  const requestId = useRequestId();
+  const requestIdsRef = useRef<Record<string, string>>({});
   const { mutateAsync } = useAdministration(operation);
+
+  // The server ignores a repeated requestId, so edited values need their own.
+  function getRequestId(values: Values): string {
+    return (requestIdsRef.current[JSON.stringify(values)] ??=
+      createRequestId());
+  }
+
   return useForm({
     initialValues,
     schema: OPERATION_SCHEMAS[operation],
-    toInput: (values) => toPayload(values, requestId),
+    toInput: (values) => toPayload(values, getRequestId(values)),
     onSubmit: async (values) => {
-      onSaved(await mutateAsync(toPayload(values, requestId)));
+      onSaved(await mutateAsync(toPayload(values, getRequestId(values))));
       showToast(t('console:shared.saved'));
     },
   });

@@ -1,4 +1,5 @@
 import type { Principal, Role } from '../scope';
+import { buildMemberPageQuery } from './administration';
 import {
   buildOptionalFilters,
   buildScopeFilters,
@@ -23,6 +24,17 @@ export function buildActiveMembersQuery(
       ...buildSearchFilters(searchText),
     ],
     orderBy: ['displayName', 'asc'],
+    limit: MEMBER_PAGE_SIZE,
+  };
+}
+
+export function buildAgentsQuery(
+  principal: Principal,
+  searchText: string
+): PagedQuerySpec<'users'> {
+  const { branchId } = principal;
+  return {
+    ...buildMemberPageQuery(principal, { searchText, role: 'agent', branchId }),
     limit: MEMBER_PAGE_SIZE,
   };
 }

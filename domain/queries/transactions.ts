@@ -82,6 +82,16 @@ export function buildTransactionPageQuery(
   };
 }
 
+export function buildAnomaliesQuery(
+  principal: Principal
+): QuerySpec<'transactions'> {
+  return {
+    collection: 'transactions',
+    filters: [...buildScopeFilters(principal), ['status', '==', 'anomaly']],
+    orderBy: ['at', 'desc'],
+  };
+}
+
 export function buildTransfersQuery(
   simId: string,
   range: TimeRange

@@ -6,7 +6,7 @@ export * from './useForm';
 export * from './useFormatters';
 export * from './useInvalidation';
 export * from './useIsFieldEnabled';
-export * from './useIsSplitView';
+export * from './useIsWideWindow';
 export * from './useLanguage';
 export * from './useLiveRecord';
 export * from './useNavigationTheme';

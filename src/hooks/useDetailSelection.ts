@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { Collections } from '../../domain/records';
-import { useIsSplitView } from './useIsSplitView';
+import { useIsWideWindow } from './useIsWideWindow';
+import type { ListState } from './usePagedRecords';
 import { getRecordKey } from './useRecords';
 import { useStackNavigation } from './useStackNavigation';
 
@@ -18,20 +19,20 @@ export interface DetailSelection<T> {
   openDetail(record: T): void;
 }
 
-/** Opens a record beside its list on a tablet, and over it on a phone. */
+/** Opens a record over its list on a phone. A tablet shows it beside, starting with the first. */
 export function useDetailSelection<Name extends keyof typeof DETAIL_ROUTES>(
-  collection: Name
+  collection: Name,
+  { records }: ListState<Collections[Name]>
 ): DetailSelection<Collections[Name]> {
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
-  const isSplitView = useIsSplitView();
+  const isSplitView = useIsWideWindow();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const route: (typeof DETAIL_ROUTES)[keyof typeof DETAIL_ROUTES] =
     DETAIL_ROUTES[collection];
 
-  return {
-    selectedId: isSplitView ? selectedId : null,
-    openDetail: (record) => {
+  const openDetail = useCallback(
+    (record: Collections[Name]) => {
       // The detail starts from the list's copy, so it opens without a read.
       queryClient.setQueryData(getRecordKey(collection, record.id), record);
       if (isSplitView) {
@@ -40,5 +41,15 @@ export function useDetailSelection<Name extends keyof typeof DETAIL_ROUTES>(
         navigation.navigate(route, { id: record.id });
       }
     },
-  };
+    [collection, isSplitView, navigation, queryClient, route]
+  );
+
+  const firstRecord = records?.[0];
+  useEffect(() => {
+    if (isSplitView && selectedId === null && firstRecord !== undefined) {
+      openDetail(firstRecord);
+    }
+  }, [firstRecord, isSplitView, openDetail, selectedId]);
+
+  return { selectedId: isSplitView ? selectedId : null, openDetail };
 }

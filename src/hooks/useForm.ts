@@ -1,5 +1,6 @@
 import { getIn, setIn, useFormik, type FormikErrors } from 'formik';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type * as v from 'valibot';
 import { isRefusal } from '../../domain/refusal';
 import { findFieldErrors } from '../../domain/validation';
@@ -15,6 +16,7 @@ export interface Form<Values> {
   values: Values;
   isSubmitting: boolean;
   isDirty: boolean;
+  hasFieldErrors: boolean;
   /** The last submission's failure, unless it belongs to a field. */
   submitError: unknown;
   bindField<Name extends keyof Values & string>(
@@ -88,6 +90,10 @@ export function useForm<Values extends object>({
       return;
     }
     isSubmittingRef.current = true;
+    // The keyboard could hide the outcome, or a field's error.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
     try {
       await formik.submitForm();
     } finally {
@@ -99,6 +105,7 @@ export function useForm<Values extends object>({
     values: formik.values,
     isSubmitting: formik.isSubmitting,
     isDirty: formik.dirty,
+    hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
     submitError,
     bindField: bindPath,
     bindPath,

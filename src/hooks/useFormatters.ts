@@ -71,7 +71,7 @@ export function useFormatters(): Formatters {
       formatTime: (instant) => getTimeOfDay(instant, timezone),
       formatInstant: (instant) => formatInstant(instant, timezone, language),
       formatRelativeInstant: (instant) =>
-        `${formatRelativeDay(getDay(instant, timezone))} ${getTimeOfDay(instant, timezone)}`,
+        `${formatRelativeDay(getDay(instant, timezone))}\u00a0${getTimeOfDay(instant, timezone)}`,
     };
   }, [language, t, timezone]);
 }

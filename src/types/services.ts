@@ -70,8 +70,8 @@ export interface LocalDocument {
 export interface DocumentStore {
   /** Rejects with a Refusal unless the server answers 200. */
   downloadPdf(url: string, fileName: string): Promise<LocalDocument>;
-  /** False if the member cancels, which only iOS reports. */
-  shareDocument(document: LocalDocument): Promise<boolean>;
+  /** Resolves whether the member shares or cancels. */
+  shareDocument(document: LocalDocument): Promise<void>;
   /** Copies it to where the member keeps files; false if they cancel. */
   saveDocument(document: LocalDocument): Promise<boolean>;
   /** Deletes every download. Saved copies are the member's, and stay. */

@@ -5,11 +5,11 @@ import { TOUR_TEXTS } from '../screenshots/tourTexts';
 import { listSeriousViolations } from '../support/accessibility';
 import { expect, test, waitUntilLoaded } from './fixtures';
 
-for (const [name, runTour, role, colorScheme] of [
+for (const [name, runTour, role, colorScheme, width = 390] of [
   ['sign-in', tourSignIn, 'agent', 'dark'],
   ['an agent’s', tourAgent, 'agent', 'dark'],
   ['a manager’s', tourManager, 'manager', 'light'],
-  ['the console’s', tourConsole, 'administrator', 'light'],
+  ['the console’s', tourConsole, 'administrator', 'light', 1360],
 ]) {
   test(`axe finds nothing serious on ${name} screens`, async ({
     page,
@@ -25,6 +25,7 @@ for (const [name, runTour, role, colorScheme] of [
         ...violations.map((violation) => `${screenName}: ${violation}`)
       );
     }
+    await page.setViewportSize({ width, height: 844 });
     await page.emulateMedia({ colorScheme });
     await runTour({ page, texts: TOUR_TEXTS.en, capture }, network[role]);
     expect(findings).toEqual([]);

@@ -1,10 +1,13 @@
+import { readPdfRows } from '../support/pdf';
 import { buildRow } from '../support/rows';
 import {
   chooseOption,
   expect,
+  getButton,
   getByTestId,
   getText,
   openTab,
+  readDownload,
   test,
 } from './fixtures';
 
@@ -74,6 +77,29 @@ test('a launch with no server shows cached figures and their age', async ({
   await page.reload();
   await expect(getByTestId(page, 'large-amount')).toHaveText('2,000,000');
   await expect(getText(page, 'Last updated: Today')).toBeVisible();
+});
+
+test('a tablet opens with the first card’s detail beside it', async ({
+  network,
+  openApp,
+}) => {
+  const page = await openApp(network.agent);
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect(getByTestId(page, 'affiliation-card')).toBeInViewport();
+  await expect(getByTestId(page, 'breakdown-closing')).toBeInViewport();
+});
+
+test('Balance detail opens the statement of its month', async ({
+  network,
+  openApp,
+}) => {
+  const page = await openApp(network.agent);
+  await openBalanceDetail(page);
+  await chooseOption(page, '\\w+ 20\\d\\d$', 'January 2025');
+  await getButton(page, 'Statement of this month').click();
+  expect(
+    readPdfRows(await readDownload(page, getButton(page, 'Save')))
+  ).toContain('Account statement · 1 Jan 2025 – 31 Jan 2025');
 });
 
 test.describe('with a movement and a transaction this month', () => {

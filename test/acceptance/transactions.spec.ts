@@ -1,3 +1,4 @@
+import { setMemberDisabled } from '../../functions/administration/members/setMemberDisabled';
 import { readPdfRows } from '../support/pdf';
 import { buildRow, buildSupply } from '../support/rows';
 import {
@@ -63,8 +64,8 @@ test.describe('an agent’s list', () => {
   test('check 5: filtered by anomaly, it has only anomalies, each with its reason', async () => {
     await chooseOption(page, 'Status', 'Anomaly');
     await expectItems(rows, [
-      /AnomalyNo top-up matches this supply/,
-      /AnomalyNo UV return matches this transfer/,
+      /No top-up matches this supplyAnomaly/,
+      /No UV return matches this transferAnomaly/,
     ]);
   });
 
@@ -102,6 +103,28 @@ test('a manager filters by agent', async ({ network, openApp }) => {
   await openTab(page, 'Transactions');
   await chooseOption(page, 'Agent', 'Fanta Keïta');
   await expect(getByTestId(page, 'transaction')).toHaveText([/Fanta Keïta/]);
+});
+
+test('a manager’s Home counts the open anomalies, and leads to them', async ({
+  network,
+  openApp,
+}) => {
+  const page = await openApp(network.manager);
+  await getText(page, '2 anomalies to settle').click();
+  await expectItems(getByTestId(page, 'transaction'), [/Anomaly/, /Anomaly/]);
+});
+
+test('a disabled agent’s statements stay available to the manager', async ({
+  network,
+  openApp,
+}) => {
+  await setMemberDisabled(network.context, network.administrator, {
+    userId: network.agent.userId,
+    disabled: true,
+  });
+  const page = await openApp(network.manager);
+  await openTab(page, 'Statements');
+  await expect(getText(page, 'October 2025')).toBeVisible();
 });
 
 test('an anomaly offers the top-up typed the next morning, and links to it', async ({

@@ -52,7 +52,9 @@ export const ARGUMENT_CHOICES = {
   buildAffiliationsByIdQuery: [PRINCIPAL, VALUE],
   buildAffiliationTableQuery: [ONE_RECORD, OPTIONAL],
   buildAgentAffiliationsQuery: [PRINCIPAL, VALUE],
+  buildAgentsQuery: [PRINCIPAL.slice(1), SEARCH],
   buildAllLinesQuery: [VALUE],
+  buildAnomaliesQuery: [PRINCIPAL.slice(1)],
   buildAnyPendingMovementQuery: [VALUE],
   buildAuditLogQuery: [
     ONE_RECORD,

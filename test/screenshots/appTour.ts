@@ -120,7 +120,16 @@ export async function tourAgent(tour, agent) {
   await getByTestId(page, 'statement').first().click();
   await captureDetail(tour, page.getByAltText('Page 1'), 'statement');
   await tourField(tour);
-  await captureDetail(tour, getButton(page, texts.profile.title), 'profile');
+  await captureDetail(
+    tour,
+    getButton(page, texts.profile.title),
+    'profile',
+    async () => {
+      await getButton(page, texts.profile.changePassword).click();
+      await capture('password-form');
+      await closeTopmost(tour);
+    }
+  );
 }
 
 export async function tourManager(tour, manager) {
@@ -163,6 +172,14 @@ export async function tourManager(tour, manager) {
 
   await openTab(page, texts.statements.title);
   await capture('manager-statements');
+  await getButton(page, texts.periods.custom).click();
+  await capture('period-form');
+  await closeTopmost(tour);
+  await page
+    .getByRole('button', { name: new RegExp(`^${texts.roles.agent}`) })
+    .click();
+  await capture('agent-picker');
+  await closeTopmost(tour);
   await openTab(page, texts.field.title);
   await capture('manager-check-ins');
   await openTab(page, texts.field.sections.tasks);

@@ -37,15 +37,12 @@ function buildSampleFile() {
   };
 }
 
-/** Captures the dialog that each button of a detail page opens. */
+/** Captures the dialog of each distinct button on the page that opens one. */
 async function captureDialogs({ page, texts, capture }, pageName) {
-  const buttons = await page
-    .getByRole('main')
-    .getByRole('button', { disabled: false })
-    .filter({ hasNotText: texts.console.affiliation.viewAgent })
-    .all();
-  for (const [index, button] of buttons.entries()) {
-    await button.click();
+  const buttons = page.getByRole('main').locator('[aria-haspopup=dialog]');
+  const labels = await buttons.allInnerTexts();
+  for (const [index, label] of [...new Set(labels)].entries()) {
+    await buttons.nth(labels.indexOf(label)).click();
     await capture(`console-${pageName}-dialog-${index + 1}`);
     await getButton(getDialog(page), texts.common.close).click();
   }
@@ -58,14 +55,19 @@ export async function tourConsole(tour, administrator) {
       .getByRole('navigation')
       .getByRole('link', { name: texts.console[name].title })
       .click();
-  await page.setViewportSize({ width: 1360, height: 860 });
   await signIn(page, administrator, '/console/');
   await page.getByRole('main').getByText(texts.console.roster.title).click();
   await capture('console-roster');
+  await page
+    .locator('input[type=file]')
+    .setInputFiles('test/fixtures/roster/roster.csv');
+  await page.getByRole('table').waitFor();
+  await capture('console-roster-preview');
 
   for (const name of PAGE_NAMES) {
     await openPage(name);
     await capture(`console-${name}`);
+    await captureDialogs(tour, name);
     if (name in DETAIL_NAMES) {
       await page.getByRole('table').getByRole('link').first().click();
       await capture(`console-${DETAIL_NAMES[name]}`);
@@ -79,4 +81,6 @@ export async function tourConsole(tour, administrator) {
     .setInputFiles(buildSampleFile());
   await getButton(page, texts.console.imports.start).waitFor();
   await capture('console-import-preview');
+  await page.getByRole('navigation').getByRole('link').last().click();
+  await capture('console-profile');
 }

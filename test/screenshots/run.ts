@@ -1,7 +1,8 @@
 // Writes a screenshot of every screen and state to build/screenshots/<variant>/.
 // Arguments select variants by name.
-import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
 import { createSampleNetworks } from '../../dev/sample/createSampleNetworks';
 import { runWithCleanup } from '../../dev/stack/cleanup';
 import {
@@ -20,58 +21,34 @@ import {
 } from './appTour';
 import { tourConsole } from './consoleTour';
 import { createExtremeNetwork } from './extremeNetwork';
+import { scaleText } from './scaleText';
 import { TOUR_TEXTS } from './tourTexts';
-
-const VARIANTS = [
-  {
-    name: 'phone-dark-en',
-    width: 390,
-    height: 844,
-    colorScheme: 'dark',
-    locale: 'en',
-  },
-  {
-    name: 'small-light-fr',
-    width: 320,
-    height: 640,
-    colorScheme: 'light',
-    locale: 'fr',
-  },
-  {
-    name: 'small-extreme',
-    width: 320,
-    height: 640,
-    colorScheme: 'dark',
-    locale: 'fr',
-    isExtreme: true,
-  },
-  {
-    name: 'tablet-light-en',
-    width: 1024,
-    height: 768,
-    colorScheme: 'light',
-    locale: 'en',
-  },
-];
+import { VARIANTS } from './variants';
 
 async function createTour(
   browser,
   baseURL,
-  { name, width, height, colorScheme, locale }
+  { name, viewport, colorScheme, locale, fontScale }
 ) {
   const page = await browser.newPage({
     baseURL,
-    viewport: { width, height },
+    viewport,
     colorScheme,
     locale,
   });
+  const directory = path.join(BUILD_DIRECTORY, 'screenshots', name);
+  await rm(directory, { recursive: true, force: true });
   let screenshotCount = 0;
   async function capture(screenName) {
     await waitUntilLoaded(page);
+    if (fontScale) {
+      await scaleText(page, fontScale);
+      await waitUntilLoaded(page);
+    }
     screenshotCount += 1;
     const fileName = `${String(screenshotCount).padStart(2, '0')}-${screenName}.png`;
     await page.screenshot({
-      path: path.join(BUILD_DIRECTORY, 'screenshots', name, fileName),
+      path: path.join(directory, fileName),
     });
   }
   return { page, capture, texts: TOUR_TEXTS[locale] };
@@ -105,7 +82,10 @@ runWithCleanup(async (registerCleanup) => {
     await tourAgent(tour, members.agent);
     await tourManager(tour, members.manager);
     await tourEmptyWorkspace(tour, logins.at(-1));
-    await tourConsole(tour, members.administrator);
+    if (variant.consoleViewport) {
+      await tour.page.setViewportSize(variant.consoleViewport);
+      await tourConsole(tour, members.administrator);
+    }
     await tour.page.close();
     console.log(`Wrote build/screenshots/${variant.name}`);
   }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { buildAgentAffiliationsQuery } from '../../../domain/queries/affiliations';
 import type { Affiliation, SimBalance } from '../../../domain/records';
 import {
-  AGENT_SOURCE,
   AppText,
   ErrorNotice,
   FormDialog,
@@ -13,6 +12,7 @@ import {
 } from '../../../src/components/common';
 import { useFormatters, useRecords, useSession } from '../../../src/hooks';
 import { useConsoleText, useOperationForm } from '../../hooks';
+import { ACTIVE_AGENT_SOURCE } from '../common';
 
 export interface SimProps {
   affiliation: Affiliation;
@@ -74,7 +74,7 @@ export function MoveSimDialog({
       </AppText>
       <RecordField
         label={t('roles.agent')}
-        source={AGENT_SOURCE}
+        source={ACTIVE_AGENT_SOURCE}
         value={agentId}
         onChange={(id) =>
           form.updateValues({ agentId: id, toAffiliationId: '' })

@@ -3,7 +3,6 @@ import { MAX_SIM_COUNT } from '../../../domain/administration/affiliationSchemas
 import { formatPercentage } from '../../../domain/administration/percentage';
 import { BASIS_POINTS } from '../../../domain/ledger/commission';
 import {
-  AGENT_SOURCE,
   Button,
   FormDialog,
   RecordField,
@@ -13,7 +12,12 @@ import {
 } from '../../../src/components/common';
 import { useLanguage } from '../../../src/hooks';
 import { useConsoleText, useLocalTime, useOperationForm } from '../../hooks';
-import { AmountTextField, Columns, RemovableRow } from '../common';
+import {
+  ACTIVE_AGENT_SOURCE,
+  AmountTextField,
+  Columns,
+  RemovableRow,
+} from '../common';
 import { OpeningTimeField } from './OpeningTimeField';
 import { EMPTY_SIM, SimFields, toSimPayload } from './SimFields';
 import { TermsFields, toTermsPayload } from './TermsFields';
@@ -58,7 +62,7 @@ export function OpenAffiliationDialog({
       <Columns>
         <RecordField
           label={t('roles.agent')}
-          source={AGENT_SOURCE}
+          source={ACTIVE_AGENT_SOURCE}
           {...form.bindField('userId')}
         />
         <TextField

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../src/App.styles';
 import { AppIcon, AppText, Row, Stack } from '../../../src/components/common';
+import { useIsWideWindow } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
 import type { PageName } from '../../types/navigation';
 import { PageLink } from './PageLink';
@@ -29,11 +30,12 @@ export function Page({
   const t = useConsoleText();
   // A visited page stays mounted, and must leave the keyboard's tab order.
   const isFocused = useIsFocused();
+  const isWide = useIsWideWindow();
   return (
     <ScrollView
       role="main"
       style={!isFocused && styles.hidden}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isWide && styles.wideContent]}
     >
       <Row isWrapping style={styles.header}>
         <Stack gap="xs" style={styles.titles}>
@@ -66,8 +68,9 @@ const styles = StyleSheet.create({
     maxWidth: MAX_PAGE_WIDTH,
     alignSelf: 'center',
     gap: spacing.xl,
-    padding: spacing.lg * 2,
+    padding: spacing.md,
   },
+  wideContent: { padding: spacing.lg * 2 },
   header: { rowGap: spacing.md },
-  titles: { flex: 1, minWidth: 280 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

@@ -47,7 +47,11 @@ export function Columns({
       {Children.map(
         children,
         (child) =>
-          child && <View style={[styles.column, { minWidth }]}>{child}</View>
+          child && (
+            <View style={[styles.column, { flexBasis: minWidth }]}>
+              {child}
+            </View>
+          )
       )}
     </Stack>
   );
@@ -57,5 +61,5 @@ const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE + 2, alignContent: 'center' },
   title: { flexGrow: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { flex: 1 },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

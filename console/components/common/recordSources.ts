@@ -2,8 +2,9 @@ import {
   buildBranchPageQuery,
   buildMemberPageQuery,
 } from '../../../domain/queries/administration';
+import { buildActiveMembersQuery } from '../../../domain/queries/members';
 import {
-  MEMBER_SOURCE,
+  ACTIVE_MEMBER_SOURCE,
   type RecordSource,
 } from '../../../src/components/common';
 
@@ -15,7 +16,13 @@ export const BRANCH_SOURCE: RecordSource<'branches'> = {
 
 /** Includes disabled members, whose devices and history remain. */
 export const ALL_MEMBERS_SOURCE: RecordSource<'users'> = {
-  ...MEMBER_SOURCE,
+  ...ACTIVE_MEMBER_SOURCE,
   buildQuery: (principal, searchText) =>
     buildMemberPageQuery(principal, { searchText, role: null, branchId: null }),
+};
+
+export const ACTIVE_AGENT_SOURCE: RecordSource<'users'> = {
+  ...ACTIVE_MEMBER_SOURCE,
+  buildQuery: (principal, searchText) =>
+    buildActiveMembersQuery(principal, 'agent', searchText),
 };

@@ -2,15 +2,14 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { chunk } from '../../../domain/collections';
 import { MAX_IMPORT_CALL_ROW_COUNT } from '../../../domain/limits';
 import type { OperatorFile } from '../../../domain/operatorFiles/operatorFile';
+import { TableError } from '../../../domain/tables';
 import {
   buildImportPreview,
+  type InvalidRow,
   type PreviewGroup,
 } from '../../../domain/transactions/importPreview';
 import { useServices, useSession } from '../../../src/hooks';
-import {
-  checkOperatorFile,
-  type FileProblem,
-} from '../../services/checkOperatorFile';
+import { readTableFile } from '../../services/readTableFile';
 
 export interface ImportPreview {
   fileName: string;
@@ -20,7 +19,7 @@ export interface ImportPreview {
 
 export interface RefusedFile {
   fileName: string;
-  problem: FileProblem;
+  problem: TableError | InvalidRow;
 }
 
 export function useImportPreview(): UseMutationResult<
@@ -33,7 +32,7 @@ export function useImportPreview(): UseMutationResult<
   return useMutation({
     mutationFn: async (file) => {
       const checked = {
-        ...(await checkOperatorFile({ file, workspace })),
+        ...(await readTableFile({ kind: 'operatorFile', file, workspace })),
         fileName: file.name,
       };
       if ('problem' in checked) {

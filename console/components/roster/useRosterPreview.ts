@@ -2,9 +2,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { chunk } from '../../../domain/collections';
 import type { Roster } from '../../../domain/roster/readRoster';
+import { toTableProblem } from '../../../domain/roster/rosterProblem';
 import { MAX_ROSTER_CALL_MEMBER_COUNT } from '../../../domain/roster/rosterSchemas';
 import { useServices, useSession } from '../../../src/hooks';
-import { readRosterFile } from '../../services/readRosterFile';
+import { readTableFile } from '../../services/readTableFile';
 import {
   attachOutcomes,
   listRefusalProblems,
@@ -31,10 +32,15 @@ export function useRosterPreview(): RosterPreviewState {
 
   async function previewFile(file: File): Promise<RosterPreview> {
     setProgress(NO_PROGRESS);
-    const { entries, problems, ignoredColumns } = await readRosterFile({
-      file,
-      workspace,
-    });
+    const roster = await readTableFile({ kind: 'roster', file, workspace });
+    const { entries, problems, ignoredColumns } =
+      'problem' in roster
+        ? {
+            entries: [],
+            problems: [toTableProblem(roster.problem)],
+            ignoredColumns: [],
+          }
+        : roster;
     const results: RosterResult[] = [];
     for (const batch of chunk(entries, MAX_ROSTER_CALL_MEMBER_COUNT)) {
       setProgress({ doneCount: results.length, totalCount: entries.length });

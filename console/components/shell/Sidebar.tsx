@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../src/App.styles';
 import { AppText, Stack, Wordmark } from '../../../src/components/common';
-import { usePalette, useSession } from '../../../src/hooks';
+import { useIsWideWindow, usePalette, useSession } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
 import { SECTIONS, type PageDefinition } from '../../pages';
 import { SidebarItem } from './SidebarItem';
@@ -18,27 +18,35 @@ export function Sidebar({ pages, currentPage }: SidebarProps): ReactElement {
   const t = useConsoleText();
   const palette = usePalette();
   const { actor, workspace } = useSession();
+  const hasLabels = useIsWideWindow();
   const selectedName = currentPage?.parent ?? currentPage?.name;
   const colors = { backgroundColor: palette.card, borderColor: palette.raised };
   return (
-    <View role="navigation" style={[styles.sidebar, colors]}>
-      <Stack gap="sm" style={styles.brand}>
-        <Wordmark />
-        <AppText variant="label" tone="muted" numberOfLines={2}>
-          {workspace.name}
-        </AppText>
-      </Stack>
+    <View
+      role="navigation"
+      style={[styles.sidebar, hasLabels && styles.wide, colors]}
+    >
+      {hasLabels && (
+        <Stack gap="sm" style={styles.brand}>
+          <Wordmark />
+          <AppText variant="label" tone="muted" numberOfLines={2}>
+            {workspace.name}
+          </AppText>
+        </Stack>
+      )}
       <ScrollView>
         {SECTIONS.map((section) => (
           <View key={section}>
-            <AppText
-              variant="caption"
-              tone="muted"
-              isStrong
-              style={styles.section}
-            >
-              {t(`console:shared.sections.${section}`)}
-            </AppText>
+            {hasLabels && (
+              <AppText
+                variant="caption"
+                tone="muted"
+                isStrong
+                style={styles.section}
+              >
+                {t(`console:shared.sections.${section}`)}
+              </AppText>
+            )}
             {pages.map(
               ({ name, menu }) =>
                 menu?.section === section && (
@@ -65,7 +73,8 @@ export function Sidebar({ pages, currentPage }: SidebarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sidebar: { width: SIDEBAR_WIDTH, padding: spacing.md, borderRightWidth: 1 },
+  sidebar: { padding: spacing.xs, borderRightWidth: 1 },
+  wide: { width: SIDEBAR_WIDTH, padding: spacing.md },
   brand: { padding: spacing.md, paddingBottom: 0 },
   section: {
     marginTop: spacing.lg,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getTint, radius, spacing } from '../../../src/App.styles';
+import { getTint, radius } from '../../../src/App.styles';
 import {
   AppIcon,
   AppText,
@@ -8,7 +8,7 @@ import {
   Touchable,
   type IconName,
 } from '../../../src/components/common';
-import { usePalette } from '../../../src/hooks';
+import { useIsWideWindow, usePalette } from '../../../src/hooks';
 import { usePageLink } from '../../hooks';
 import type { PageName } from '../../types/navigation';
 
@@ -26,9 +26,11 @@ export function SidebarItem({
   isSelected,
 }: SidebarItemProps): ReactElement {
   const palette = usePalette();
+  const hasLabel = useIsWideWindow();
   return (
     <Touchable
       {...usePageLink(page)}
+      aria-label={label}
       aria-current={isSelected ? 'page' : undefined}
       style={[
         styles.item,
@@ -37,19 +39,21 @@ export function SidebarItem({
     >
       <Row gap="md">
         <AppIcon name={icon} tone={isSelected ? 'accent' : 'muted'} />
-        <AppText
-          variant="label"
-          tone={isSelected ? 'accent' : 'text'}
-          isStrong
-          numberOfLines={1}
-        >
-          {label}
-        </AppText>
+        {hasLabel && (
+          <AppText
+            variant="label"
+            tone={isSelected ? 'accent' : 'text'}
+            isStrong
+            numberOfLines={1}
+          >
+            {label}
+          </AppText>
+        )}
       </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { paddingHorizontal: spacing.md, borderRadius: radius.control },
+  item: { paddingHorizontal: 14, borderRadius: radius.control },
 });

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { KPI_NAMES, type KpiTargets } from '../../../domain/records';
 import {
+  ACTIVE_MEMBER_SOURCE,
   Button,
   ErrorNotice,
-  MEMBER_SOURCE,
   QueryView,
   RecordFilterChip,
   Row,
@@ -97,7 +97,7 @@ export function TargetsPage(): ReactElement {
       <Row>
         <RecordFilterChip
           label={t('field.member')}
-          source={MEMBER_SOURCE}
+          source={ACTIVE_MEMBER_SOURCE}
           value={userId}
           onChange={setUserId}
         />

@@ -22,8 +22,7 @@ export const devices = {
     'Son auteur avait le mot de passe et un code. Si ce n’est pas {{name}}, réinitialisez aussi le mot de passe.',
   revoke: 'Révoquer',
   revokeTitle: 'Révoquer {{label}} ?',
-  revokeDescription:
-    'La session de {{name}} sur cet appareil prend fin immédiatement.',
+  revokeDescription: '{{name}} perd immédiatement l’accès depuis cet appareil.',
   revokeOwnDescription:
     'C’est le navigateur que vous utilisez. Votre session prendra fin et une autre personne devra l’autoriser de nouveau.',
 };

@@ -22,7 +22,7 @@ export const member = {
   resetPassword: 'Réinitialiser le mot de passe',
   reset: 'Réinitialiser',
   resetDescription:
-    'Toutes les sessions de {{name}} prennent fin et un mot de passe provisoire est créé.',
+    'Un mot de passe provisoire est créé pour {{name}}, et toutes ses sessions prennent fin.',
   unlock: 'Débloquer',
   unlockTitle: 'Débloquer {{name}} ?',
   unlockDescription:

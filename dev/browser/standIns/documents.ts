@@ -21,7 +21,6 @@ export const documents: DocumentStore = {
   },
   async shareDocument({ fileName }) {
     recordDeviceEvent('shareDocument', fileName);
-    return true;
   },
   async saveDocument({ uri, fileName }) {
     Object.assign(document.createElement('a'), {

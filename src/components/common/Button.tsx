@@ -23,6 +23,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Disables the button while the app is offline. */
   needsConnection?: boolean;
+  opensDialog?: boolean;
 }
 
 export function Button({
@@ -33,6 +34,7 @@ export function Button({
   isBusy = false,
   isDisabled = false,
   needsConnection = false,
+  opensDialog = false,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const isOnline = useIsOnline();
@@ -43,6 +45,7 @@ export function Button({
     <Touchable
       disabled={isUnavailable || isBusy}
       aria-busy={isBusy}
+      aria-haspopup={opensDialog ? 'dialog' : undefined}
       onPress={() => onPress()}
       style={[
         styles.button,

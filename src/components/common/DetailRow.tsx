@@ -21,11 +21,12 @@ export function DetailRow({
       <AppText variant="label" tone="muted" style={styles.text}>
         {label}
       </AppText>
-      <AppText style={styles.text}>{value}</AppText>
+      <AppText style={[styles.text, styles.value]}>{value}</AppText>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
 });

@@ -19,6 +19,7 @@ export function DialogButton({
     <>
       <Button
         needsConnection
+        opensDialog
         {...buttonProps}
         onPress={() => setIsOpen(true)}
       />

@@ -5,11 +5,12 @@ import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
 import { DialogActions, type ActionDialogProps } from './DialogActions';
+import { Hint } from './Notice';
 
 interface FormDialogProps extends ActionDialogProps {
   form: Pick<
     Form<object>,
-    'submit' | 'submitError' | 'isSubmitting' | 'isDirty'
+    'submit' | 'submitError' | 'isSubmitting' | 'isDirty' | 'hasFieldErrors'
   >;
 }
 
@@ -43,13 +44,18 @@ export function FormDialog({ form, ...props }: FormDialogProps): ReactElement {
       </ButtonRow>
     </>
   ) : (
-    <DialogActions
-      {...props}
-      error={form.submitError}
-      isBusy={form.isSubmitting}
-      onConfirm={form.submit}
-      onDismiss={requestDismiss}
-    />
+    <>
+      {form.hasFieldErrors && props.isWide && (
+        <Hint tone="danger" text={t('common.fieldErrors')} />
+      )}
+      <DialogActions
+        {...props}
+        error={form.submitError}
+        isBusy={form.isSubmitting}
+        onConfirm={form.submit}
+        onDismiss={requestDismiss}
+      />
+    </>
   );
   return <Dialog {...props} onDismiss={requestDismiss} footer={footer} />;
 }

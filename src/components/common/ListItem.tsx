@@ -14,7 +14,7 @@ interface ListItemProps {
   subtitle: string;
   /** Shown opposite the title. */
   value?: string;
-  /** Shown opposite the subtitle. */
+  /** Shown opposite the last line. */
   badge?: ReactNode;
   /** A problem with the record, shown last. */
   alert?: string | null | false;
@@ -52,18 +52,25 @@ export function ListItem({
           <AppText isStrong style={styles.title}>
             {title}
           </AppText>
-          {value !== undefined && <AppText isStrong>{value}</AppText>}
+          {value !== undefined && (
+            <AppText isStrong style={styles.value}>
+              {value}
+            </AppText>
+          )}
         </Row>
         <Row isSpread>
           <AppText variant="caption" tone="muted" style={styles.subtitle}>
             {subtitle}
           </AppText>
-          {badge}
+          {!alert && badge}
         </Row>
         {alert ? (
-          <AppText variant="caption" tone="danger">
-            {alert}
-          </AppText>
+          <Row isSpread>
+            <AppText variant="caption" tone="danger" style={styles.subtitle}>
+              {alert}
+            </AppText>
+            {badge}
+          </Row>
         ) : null}
       </Stack>
     </Row>
@@ -92,5 +99,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   title: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
   subtitle: { flex: 1, paddingVertical: 2 },
 });

@@ -6,6 +6,7 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Row, Stack } from './Layout';
 
+const ICON_SIZE = 19;
 const TONE_ICONS = {
   muted: 'information-outline',
   accent: 'information-outline',
@@ -29,7 +30,7 @@ interface NoticeProps extends HintProps {
 export function Hint({ text, tone = 'muted', icon }: HintProps): ReactElement {
   return (
     <Row style={styles.hint}>
-      <AppIcon name={icon ?? TONE_ICONS[tone]} tone={tone} size={19} />
+      <AppIcon name={icon ?? TONE_ICONS[tone]} tone={tone} size={ICON_SIZE} />
       <AppText variant="label" tone={tone} style={styles.text}>
         {text}
       </AppText>
@@ -47,7 +48,7 @@ export function Notice({ children, ...hintProps }: NoticeProps): ReactElement {
       style={[styles.notice, { backgroundColor }]}
     >
       <Hint {...hintProps} />
-      {children}
+      {children ? <Stack style={styles.details}>{children}</Stack> : null}
     </Stack>
   );
 }
@@ -65,5 +66,6 @@ export function ErrorNotice({
 const styles = StyleSheet.create({
   hint: { alignItems: 'flex-start' },
   text: { flex: 1 },
+  details: { marginLeft: ICON_SIZE + spacing.sm },
   notice: { padding: spacing.md, borderRadius: radius.control },
 });

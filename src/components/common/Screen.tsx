@@ -6,7 +6,7 @@ import { MAX_CONTENT_WIDTH, spacing } from '../../App.styles';
 import { Stack } from './Layout';
 
 interface ScreenProps {
-  header: ReactNode;
+  header?: ReactNode;
   /** Stays visible under the content, above the keyboard. */
   footer?: ReactNode;
   /** Set it when the content scrolls by itself. */

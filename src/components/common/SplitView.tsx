@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsSplitView, usePalette } from '../../hooks';
-import { EmptyState } from './States';
+import { useIsWideWindow, usePalette } from '../../hooks';
 
 interface SplitViewProps {
   /** Shown beside the list on a tablet. */
@@ -11,9 +9,8 @@ interface SplitViewProps {
 }
 
 export function SplitView({ detail, children }: SplitViewProps): ReactElement {
-  const { t } = useTranslation();
   const palette = usePalette();
-  const isSplitView = useIsSplitView();
+  const isSplitView = useIsWideWindow();
   return (
     <View style={styles.split}>
       <View style={[styles.list, isSplitView && styles.narrowList]}>
@@ -21,9 +18,7 @@ export function SplitView({ detail, children }: SplitViewProps): ReactElement {
       </View>
       {isSplitView && (
         <View style={[styles.detail, { borderColor: palette.divider }]}>
-          {detail || (
-            <EmptyState icon="gesture-tap" title={t('common.selectItem')} />
-          )}
+          {detail}
         </View>
       )}
     </View>

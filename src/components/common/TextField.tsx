@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Pressable,
@@ -17,6 +17,7 @@ export interface TextFieldProps
   label: string;
   hint?: string;
   isPassword?: boolean;
+  ref?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -25,11 +26,13 @@ export function TextField({
   error,
   onChange,
   isPassword = false,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const inputRef = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const revealButton = isPassword && (

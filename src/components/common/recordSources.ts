@@ -1,8 +1,11 @@
 import { buildPointOfSalePageQuery } from '../../../domain/queries/administration';
-import { buildActiveMembersQuery } from '../../../domain/queries/members';
+import {
+  buildActiveMembersQuery,
+  buildAgentsQuery,
+} from '../../../domain/queries/members';
 import type { PagedQuerySpec } from '../../../domain/queries/querySpec';
 import type { CollectionName, Collections } from '../../../domain/records';
-import type { Principal, Role } from '../../../domain/scope';
+import type { Principal } from '../../../domain/scope';
 import type { Option } from './OptionDialog';
 
 /** A collection that is too large to list whole, and how to search it. */
@@ -12,20 +15,21 @@ export interface RecordSource<Name extends CollectionName> {
   describeRecord(record: Collections[Name]): Omit<Option, 'value'>;
 }
 
-function createMemberSource(role: Role | null): RecordSource<'users'> {
-  return {
-    collection: 'users',
-    buildQuery: (principal, searchText) =>
-      buildActiveMembersQuery(principal, role, searchText),
-    describeRecord: (user) => ({
-      label: user.displayName,
-      description: user.posName ?? user.branchName ?? undefined,
-    }),
-  };
-}
+export const ACTIVE_MEMBER_SOURCE: RecordSource<'users'> = {
+  collection: 'users',
+  buildQuery: (principal, searchText) =>
+    buildActiveMembersQuery(principal, null, searchText),
+  describeRecord: (user) => ({
+    label: user.displayName,
+    description: user.posName ?? user.branchName ?? undefined,
+  }),
+};
 
-export const AGENT_SOURCE = createMemberSource('agent');
-export const MEMBER_SOURCE = createMemberSource(null);
+/** Includes disabled agents, whose debts, transactions and statements remain. */
+export const AGENT_SOURCE: RecordSource<'users'> = {
+  ...ACTIVE_MEMBER_SOURCE,
+  buildQuery: buildAgentsQuery,
+};
 
 export const POINT_OF_SALE_SOURCE: RecordSource<'pointsOfSale'> = {
   collection: 'pointsOfSale',

@@ -27,7 +27,7 @@ export function WorkingHoursCard({
             .filter((slot) => slot.weekday === weekday)
             .map(({ start, end }) => `${start} – ${end}`)
             .sort()
-            .join(', ')}
+            .join('\n')}
         />
       ))}
     </Card>

@@ -26,12 +26,14 @@ import {
 interface PeriodListProps {
   affiliationId: string;
   header: ReactNode;
+  selectedPeriod: Period | undefined;
   onOpen(period: Period): void;
 }
 
 export function PeriodList({
   affiliationId,
   header,
+  selectedPeriod,
   onOpen,
 }: PeriodListProps): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +49,13 @@ export function PeriodList({
   const customStatements = usePagedRecords(
     buildCustomStatementsQuery(actor, affiliationId)
   );
+
+  const getRowProps = (period: Period) => ({
+    isSelected:
+      period.start === selectedPeriod?.start &&
+      period.end === selectedPeriod.end,
+    onPress: () => onOpen(period),
+  });
 
   const listHeader = (
     <Stack gap="xs">
@@ -74,7 +83,7 @@ export function PeriodList({
             subtitle={t('statements.lastOpened', {
               time: formatRelativeInstant(generatedAt),
             })}
-            onPress={() => onOpen({ start, end })}
+            {...getRowProps({ start, end })}
           />
         )
       )}
@@ -106,7 +115,7 @@ export function PeriodList({
               <Pill label={t('statements.inProgress')} tone="accent" />
             )
           }
-          onPress={() => onOpen(getMonthPeriod(month))}
+          {...getRowProps(getMonthPeriod(month))}
         />
       )}
     />

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findWholeMonth } from '../../../domain/calendar';
 import { useAppServices, useFormatters } from '../../hooks';
-import type { StackRoutes } from '../../types/navigation';
+import type { StatementRequest } from '../../types/navigation';
 import {
   Button,
   ButtonRow,
@@ -17,7 +17,7 @@ import { useStatement } from './useStatement';
 export function StatementScreen({
   affiliationId,
   period,
-}: StackRoutes['Statement']): ReactElement {
+}: StatementRequest): ReactElement {
   const { t } = useTranslation();
   const { formatMonth, formatPeriod } = useFormatters();
   const { PdfView } = useAppServices();

@@ -3,21 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { buildAgentAffiliationsQuery } from '../../../domain/queries/affiliations';
 import { buildAffiliationHistoryQuery } from '../../../domain/queries/reports';
-import type { Affiliation } from '../../../domain/records';
 import { isSupervisor } from '../../../domain/scope';
 import { spacing } from '../../App.styles';
 import {
-  useIsSplitView,
+  useIsWideWindow,
   usePagedRecords,
   useRecords,
   useSession,
   useStackNavigation,
 } from '../../hooks';
-import type { StackRoutes } from '../../types/navigation';
-import { joinParts } from '../../utils/text';
+import type { StatementRequest } from '../../types/navigation';
 import {
-  Chip,
-  ChipRow,
   AGENT_SOURCE,
   EmptyState,
   ListPlaceholder,
@@ -28,65 +24,14 @@ import {
   Stack,
   TabHeader,
 } from '../common';
-import { PeriodList } from './PeriodList';
+import { AgentStatements } from './AgentStatements';
 import { StatementScreen } from './StatementScreen';
-
-type StatementRequest = StackRoutes['Statement'];
-
-interface AgentStatementsProps {
-  affiliations: Affiliation[];
-  onOpen(request: StatementRequest): void;
-}
-
-function AgentStatements({
-  affiliations,
-  onOpen,
-}: AgentStatementsProps): ReactElement {
-  const { t } = useTranslation();
-  const [chosenId, setChosenId] = useState<string>();
-  const choices = [...affiliations].sort(
-    (left, right) =>
-      Number(left.closed) - Number(right.closed) ||
-      right.cashDebtValue - left.cashDebtValue
-  );
-  const affiliationId = (
-    choices.find(({ id }) => id === chosenId) ?? choices[0]
-  )?.id;
-  if (affiliationId === undefined) {
-    return (
-      <EmptyState icon="file-document-outline" title={t('statements.empty')} />
-    );
-  }
-  const chips = choices.length > 1 && (
-    <ChipRow>
-      {choices.map(({ id, operatorName, posName, closed }) => (
-        <Chip
-          key={id}
-          label={joinParts(
-            operatorName,
-            closed && posName,
-            closed && t('balances.closed')
-          )}
-          isSelected={id === affiliationId}
-          onPress={() => setChosenId(id)}
-        />
-      ))}
-    </ChipRow>
-  );
-  return (
-    <PeriodList
-      affiliationId={affiliationId}
-      header={chips}
-      onOpen={(period) => onOpen({ affiliationId, period })}
-    />
-  );
-}
 
 export function StatementsScreen(): ReactElement {
   const { t } = useTranslation();
   const { actor, scopeName } = useSession();
   const navigation = useStackNavigation();
-  const isSplitView = useIsSplitView();
+  const isSplitView = useIsWideWindow();
   const [chosenAgentId, setAgentId] = useState(
     isSupervisor(actor) ? undefined : actor.userId
   );
@@ -113,8 +58,15 @@ export function StatementsScreen(): ReactElement {
   return (
     <SplitView
       detail={
-        selected && (
+        selected ? (
           <StatementScreen key={JSON.stringify(selected)} {...selected} />
+        ) : (
+          agentId !== '' && (
+            <EmptyState
+              icon="gesture-tap"
+              title={t('statements.selectPeriod')}
+            />
+          )
         )
       }
     >
@@ -130,7 +82,10 @@ export function StatementsScreen(): ReactElement {
               label={t('roles.agent')}
               source={AGENT_SOURCE}
               value={agentId}
-              onChange={setAgentId}
+              onChange={(id) => {
+                setAgentId(id);
+                setSelected(undefined);
+              }}
             />
           </Stack>
         )}
@@ -147,6 +102,7 @@ export function StatementsScreen(): ReactElement {
             {(affiliations) => (
               <AgentStatements
                 affiliations={affiliations}
+                selected={selected}
                 onOpen={openStatement}
               />
             )}
@@ -158,5 +114,5 @@ export function StatementsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  agentField: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  agentField: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -13,7 +13,7 @@ import {
   useLanguage,
   useToast,
 } from '../../hooks';
-import type { StackRoutes } from '../../types/navigation';
+import type { StatementRequest } from '../../types/navigation';
 import type { LocalDocument } from '../../types/services';
 
 interface OpenStatement {
@@ -27,9 +27,7 @@ interface StatementState {
   save: UseMutationResult<void, Error, OpenStatement>;
 }
 
-export function useStatement(
-  request: StackRoutes['Statement']
-): StatementState {
+export function useStatement(request: StatementRequest): StatementState {
   const { t } = useTranslation();
   const { backend, documents } = useAppServices();
   const language = useLanguage();

@@ -28,6 +28,11 @@ export const balancesTexts = {
     lowStock: 'Low stock on {{sim}}',
     lowStockCount_one: '{{count}} affiliation is low on stock',
     lowStockCount_other: '{{count}} affiliations are low on stock',
+    anomalyCount_one: '{{count}} anomaly to settle',
+    anomalyCount_other: '{{count}} anomalies to settle',
+    reopenedSim:
+      'A late transaction reopened {{sim}}. Bring its stock to 0, then have it closed again.',
+    openStatement: 'Statement of this month',
     stockBySim: 'UV stock by SIM',
     noSims: 'No SIM in use',
     noOperatorData: 'No operator data yet',

@@ -46,7 +46,7 @@ export const transactionsTexts = {
       confirm: 'Link',
       empty: 'This SIM has no unmatched movement',
       totals:
-        '{{movements}} chosen, of {{transfers}}. The totals must agree, with a single item on one side.',
+        'Selected: {{movements}} of {{transfers}}. The totals must agree, with a single item on one side.',
       otherTransfers: 'Add other unmatched transfers',
     },
     record: {
@@ -70,6 +70,7 @@ export const transactionsTexts = {
     title: 'Statements',
     detail: 'Statement',
     empty: 'No statements yet',
+    selectPeriod: 'Choose a period to see its statement',
     byMonth: 'By month',
     inProgress: 'In progress',
     debtChange: 'Change in debt: {{amount}}',

@@ -28,6 +28,11 @@ export const balancesTexts = {
     lowStock: 'Stock faible sur {{sim}}',
     lowStockCount_one: '{{count}} affiliation en stock faible',
     lowStockCount_other: '{{count}} affiliations en stock faible',
+    anomalyCount_one: '{{count}} anomalie à traiter',
+    anomalyCount_other: '{{count}} anomalies à traiter',
+    reopenedSim:
+      'Une transaction tardive a rouvert la SIM {{sim}}. Ramenez son stock à 0, puis faites-la clôturer.',
+    openStatement: 'Relevé de ce mois',
     stockBySim: 'Stock UV par SIM',
     noSims: 'Aucune SIM en service',
     noOperatorData: 'Pas encore de données de l’opérateur',

@@ -22,9 +22,9 @@ export const transactionsTexts = {
         'Déjà chargée avec un autre montant, une autre commission ou un autre statut',
     },
     notInBooks:
-      'Elle n’entre pas dans les soldes tant que vous ne l’avez pas traitée.',
+      'Cette transaction reste hors des soldes tant que vous ne l’avez pas traitée.',
     managerSettles:
-      'Elle n’entre pas dans les soldes tant qu’un responsable ne l’a pas traitée.',
+      'Cette transaction reste hors des soldes tant qu’un responsable ne l’a pas traitée.',
     counterpart: 'Correspondant',
     operatorCommission: 'Commission de l’opérateur',
     agentCommission: 'Commission de l’agent',
@@ -49,7 +49,7 @@ export const transactionsTexts = {
       confirm: 'Lier',
       empty: 'Cette SIM n’a aucun mouvement à rapprocher',
       totals:
-        '{{movements}} choisis sur {{transfers}}. Les totaux doivent être égaux, avec un seul élément d’un côté.',
+        'Sélection : {{movements}} sur {{transfers}}. Les totaux doivent être égaux, avec un seul élément d’un côté.',
       otherTransfers: 'Ajouter d’autres transferts non rapprochés',
     },
     record: {
@@ -73,6 +73,7 @@ export const transactionsTexts = {
     title: 'Relevés',
     detail: 'Relevé',
     empty: 'Aucun relevé pour l’instant',
+    selectPeriod: 'Choisissez une période pour voir son relevé',
     byMonth: 'Par mois',
     inProgress: 'En cours',
     debtChange: 'Variation de la dette : {{amount}}',

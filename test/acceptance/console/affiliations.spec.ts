@@ -1,3 +1,4 @@
+import { getText } from '../../support/browser';
 import {
   chooseOption,
   expect,
@@ -48,4 +49,29 @@ test('a change of terms appears in the filtered audit log', async ({
     'Commission share: 80% → 72.5%'
   );
   await expect(page.getByRole('row')).toHaveCount(2);
+});
+
+test('a form that is edited after a lost reply is not reported as saved', async ({
+  network,
+  openConsole,
+}) => {
+  const page = await openConsole(network.administrator);
+  await openAffiliation(page);
+  await getButton(page, 'Add a SIM').click();
+  await fillFields(page, {
+    'SIM number': '620000009',
+    'UV stock (GNF)': '100',
+  });
+  await page.route(
+    '**/administration',
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 }
+  );
+  await getButton(page, 'Save').click();
+  await getText(page, 'may or may not have been done').waitFor();
+
+  await fillFields(page, { 'UV stock (GNF)': '1000' });
+  await getButton(page, 'Save').click();
+
+  await expect(getDialog(page)).toContainText('Another SIM has this number');
 });

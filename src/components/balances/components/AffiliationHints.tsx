@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, getDay } from '../../../../domain/calendar';
-import { listLowStockSims } from '../../../../domain/ledger/balances';
+import {
+  listLowStockSims,
+  listOpenSims,
+} from '../../../../domain/ledger/balances';
 import type { Affiliation } from '../../../../domain/records';
 import { useFormatters, useToday } from '../../../hooks';
 import { Hint } from '../../common';
@@ -44,6 +47,15 @@ export function AffiliationHints({
           text={t('balances.noPaymentSince', { count: unpaidDayCount })}
         />
       )}
+      {listOpenSims(affiliation)
+        .filter((sim) => sim.reopened)
+        .map((sim) => (
+          <Hint
+            key={sim.id}
+            tone="warning"
+            text={t('balances.reopenedSim', { sim: sim.msisdnMasked })}
+          />
+        ))}
       {listLowStockSims(affiliation).map((sim) => (
         <Hint
           key={sim.id}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getMonth } from '../../../../domain/calendar';
+import { getMonth, getMonthPeriod } from '../../../../domain/calendar';
 import { buildLinePageQuery } from '../../../../domain/queries/ledger';
 import {
   FIGURES,
@@ -12,11 +12,13 @@ import {
   useInvalidation,
   useLiveRecord,
   usePagedRecords,
+  useStackNavigation,
   useToday,
 } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
 import {
   DetailScreen,
+  IconButton,
   MonthChip,
   RecordList,
   Row,
@@ -36,6 +38,7 @@ function BalanceView({
   affiliation: Affiliation;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { currentMonth } = useToday();
   const invalidateCollections = useInvalidation();
   const [month, setMonth] = useState(currentMonth);
@@ -83,6 +86,19 @@ function BalanceView({
     <ScreenHeader
       title={affiliation.operatorName}
       subtitle={joinParts(affiliation.userName, affiliation.posName)}
+      action={
+        <IconButton
+          icon="file-document-outline"
+          tone="accent"
+          label={t('balances.openStatement')}
+          onPress={() =>
+            navigation.navigate('Statement', {
+              affiliationId: affiliation.id,
+              period: getMonthPeriod(month),
+            })
+          }
+        />
+      }
     />
   );
   return (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getMagnitude, type Amount } from '../../../../domain/money';
 import type { Figure } from '../../../../domain/records';
 import { isSupervisor } from '../../../../domain/scope';
+import { spacing } from '../../../App.styles';
 import { useFormatters, useSession } from '../../../hooks';
 import { AppText, LargeAmount, Row, Stack } from '../../common';
 
@@ -31,7 +32,7 @@ export function Figures({ figures }: FiguresProps): ReactElement {
           tone={isCredit ? 'positive' : 'text'}
         />
       </Stack>
-      <Row isWrapping>
+      <Row isWrapping style={styles.columns}>
         {SECONDARY_FIGURES.map((figure) => (
           <Stack key={figure} style={styles.column}>
             <AppText variant="label" tone="muted">
@@ -46,5 +47,6 @@ export function Figures({ figures }: FiguresProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  columns: { rowGap: spacing.sm },
   column: { flexGrow: 1, minWidth: '45%' },
 });

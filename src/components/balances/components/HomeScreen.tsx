@@ -49,7 +49,10 @@ export function HomeScreen(): ReactElement {
   const { formatTime } = useFormatters();
   const { actor, scopeName } = useSession();
   const home = useHome();
-  const { selectedId, openDetail } = useDetailSelection('affiliations');
+  const { selectedId, openDetail } = useDetailSelection(
+    'affiliations',
+    home.list
+  );
   const { records, updatedAtMs } = home.list;
   const supervises = isSupervisor(actor);
 

@@ -18,6 +18,7 @@ import {
   Stack,
 } from '../../common';
 import type { Home } from '../hooks/useHome';
+import { AnomalyLink } from './AnomalyLink';
 import { Figures } from './Figures';
 
 const ORDERS: AffiliationOrder[] = [
@@ -55,6 +56,7 @@ export function RoundHeader({ home }: { home: Home }): ReactElement | null {
             </>
           )}
         </QueryView>
+        <AnomalyLink />
       </Card>
       <SearchField label={t('balances.search')} {...search} />
       {isSearching && list.records?.length === AFFILIATION_PAGE_SIZE && (

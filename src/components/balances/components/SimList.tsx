@@ -10,7 +10,7 @@ function SimRow({ sim }: { sim: SimBalance }): ReactElement {
   const { formatAmount, formatSignedAmount, formatInstant } = useFormatters();
   const { operatorDataAt, operatorGap } = sim;
   return (
-    <Stack testID="sim-row">
+    <Stack gap="xs" testID="sim-row">
       <Row isSpread isWrapping>
         <AppText>{sim.msisdnMasked}</AppText>
         <AppText isStrong>{formatAmount(sim.uvStock)}</AppText>

@@ -35,7 +35,11 @@ export function usePeriodicRefresh(affiliations: Affiliation[]): number {
       if (latest === undefined) {
         setCheckedAtMs(Date.now());
       } else {
-        await invalidateCollections(['affiliations', 'movements']);
+        await invalidateCollections([
+          'affiliations',
+          'movements',
+          'transactions',
+        ]);
       }
     } catch {
       // The reload puts the failure on the screen.

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { fieldSchemas } from '../../../../domain/api/field';
 import { useForm, useOperation, useRequestId, useToday } from '../../../hooks';
 import {
+  ACTIVE_MEMBER_SOURCE,
   DayField,
   FormDialog,
-  MEMBER_SOURCE,
   RecordField,
   TextField,
 } from '../../common';
@@ -37,7 +37,7 @@ export function TaskDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
       <TextField label={t('field.titleLabel')} {...form.bindField('title')} />
       <RecordField
         label={t('field.assignee')}
-        source={MEMBER_SOURCE}
+        source={ACTIVE_MEMBER_SOURCE}
         {...form.bindField('assigneeId')}
       />
       <DayField

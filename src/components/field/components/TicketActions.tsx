@@ -5,10 +5,10 @@ import { TICKET_STATUSES, type Ticket } from '../../../../domain/records';
 import { isSupervisor } from '../../../../domain/scope';
 import { useOperation, useSession } from '../../../hooks';
 import {
+  ACTIVE_MEMBER_SOURCE,
   ButtonRow,
   DialogButton,
   ErrorNotice,
-  MEMBER_SOURCE,
   OptionDialog,
   RecordPicker,
 } from '../../common';
@@ -49,7 +49,7 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactElement {
             renderDialog={(closeDialog) => (
               <RecordPicker
                 title={t('field.assignee')}
-                source={MEMBER_SOURCE}
+                source={ACTIVE_MEMBER_SOURCE}
                 value={ticket.assigneeId}
                 onSelect={(assigneeId) =>
                   assigneeId && assign.mutate({ ticketId, assigneeId })

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import type { ValidationOutcome } from '../../../../domain/api/movements';
 import { toggleItem } from '../../../../domain/collections';
 import { projectMovement } from '../../../../domain/movements/movementEffect';
 import type { Affiliation, Movement } from '../../../../domain/records';
 import { Refusal } from '../../../../domain/refusal';
+import { spacing } from '../../../App.styles';
 import { useErrorText, useOperation } from '../../../hooks';
 import { joinParts } from '../../../utils/text';
 import {
@@ -36,6 +39,7 @@ function Candidate({
   const text = useMovementText(movement);
   return (
     <Stack>
+      <Divider />
       <ChoiceRow
         role="checkbox"
         label={joinParts(text.type, text.amount)}
@@ -44,7 +48,9 @@ function Candidate({
         onPress={onToggle}
       />
       {isChecked && affiliation && (
-        <MovementPreview movement={movement} affiliation={affiliation} />
+        <Stack style={styles.preview}>
+          <MovementPreview movement={movement} affiliation={affiliation} />
+        </Stack>
       )}
     </Stack>
   );
@@ -170,3 +176,8 @@ export function BatchValidationDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns with the label beside the checkbox.
+  preview: { marginLeft: 24 + spacing.md },
+});

@@ -52,6 +52,9 @@ export function MovementEditor({
   );
   const footer = (
     <>
+      {form.hasFieldErrors && (
+        <Hint tone="danger" text={t('common.fieldErrors')} />
+      )}
       <ErrorNotice error={form.submitError} />
       {delivery === 'unconfirmed' && (
         <Notice tone="warning" text={t('movements.unconfirmed')} />

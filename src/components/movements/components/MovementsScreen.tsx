@@ -42,7 +42,7 @@ export function MovementsScreen(): ReactElement {
   const navigation = useStackNavigation();
   const { list, filter, setFilter, decidable, affiliations, getDebtAfter } =
     useMovementList();
-  const { selectedId, openDetail } = useDetailSelection('movements');
+  const { selectedId, openDetail } = useDetailSelection('movements', list);
   const [request, setRequest] = useState<{
     movement: Movement;
     action: MovementAction;

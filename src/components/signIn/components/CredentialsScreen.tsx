@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { loginSchema, passwordSchema } from '../../../../domain/api/signIn';
 import { useForm } from '../../../hooks';
@@ -18,6 +19,7 @@ export function CredentialsScreen({
   ...navigationProps
 }: CredentialsScreenProps): ReactElement {
   const { t } = useTranslation();
+  const passwordRef = useRef<TextInput>(null);
   const form = useForm({
     initialValues: { login: '', password: '' },
     schema,
@@ -37,9 +39,13 @@ export function CredentialsScreen({
         autoCapitalize="none"
         autoComplete="username"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
         {...form.bindField('login')}
       />
       <TextField
+        ref={passwordRef}
         label={t('signIn.password')}
         hint={t('signIn.forgotPassword')}
         isPassword

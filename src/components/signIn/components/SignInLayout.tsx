@@ -2,8 +2,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { isRefusal } from '../../../../domain/refusal';
-import { spacing } from '../../../App.styles';
-import { usePalette, type Form } from '../../../hooks';
+import { MIN_TOUCH_SIZE, spacing } from '../../../App.styles';
+import { useIsWideWindow, usePalette, type Form } from '../../../hooks';
 import { formatCountdown } from '../../../utils/text';
 import {
   AppText,
@@ -62,6 +62,7 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isWide = useIsWideWindow();
   const { submitError } = form;
   const lock = isRefusal(submitError, 'locked') ? submitError : null;
   const lockSecondsLeft = useCountdown(
@@ -72,7 +73,7 @@ export function SignInLayout({
 
   const header = (
     <Stack gap="lg" style={styles.header}>
-      <Row style={onBack && styles.back}>
+      <Row style={[styles.navigation, onBack && styles.back]}>
         {onBack ? (
           <IconButton
             icon="arrow-left"
@@ -114,26 +115,33 @@ export function SignInLayout({
     </>
   );
   return (
-    <Screen header={header} footer={footer}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
-      <AppText tone="muted">{description}</AppText>
-      {children}
-      {lock === null && <ErrorNotice error={submitError} />}
-      {lockSecondsLeft > 0 && (
-        <Notice
-          tone="danger"
-          icon="lock-clock"
-          text={t('signIn.locked', { time: formatCountdown(lockSecondsLeft) })}
-        />
-      )}
-    </Screen>
+    <View style={[styles.page, isWide && styles.widePage]}>
+      <Screen header={header} footer={footer}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText tone="muted">{description}</AppText>
+        {children}
+        {lock === null && <ErrorNotice error={submitError} />}
+        {lockSecondsLeft > 0 && (
+          <Notice
+            tone="danger"
+            icon="lock-clock"
+            text={t('signIn.locked', {
+              time: formatCountdown(lockSecondsLeft),
+            })}
+          />
+        )}
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
+  widePage: { width: 440, maxHeight: 620, margin: 'auto' },
   header: { padding: spacing.lg },
+  navigation: { minHeight: MIN_TOUCH_SIZE },
   back: { marginLeft: -spacing.md },
   step: { flex: 1, height: 4, borderRadius: 2 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { OperatorTransaction } from '../../../../domain/records';
 import { canSettle } from '../../../../domain/transactions/reconciliation';
 import { useRecord, useSession } from '../../../hooks';
+import { joinParts } from '../../../utils/text';
 import {
   AppText,
   AuditTrail,
@@ -30,7 +31,14 @@ function TransactionView({
     ? t(`transactions.transfers.${direction}`)
     : t(`sources.${direction}`);
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={joinParts(transaction.agentName, transaction.msisdnMasked)}
+        />
+      }
+    >
       <TransactionAmounts transaction={transaction} />
       {anomalyReason && (
         <Notice

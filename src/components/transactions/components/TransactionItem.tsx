@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OperatorTransaction } from '../../../../domain/records';
 import { getStockChange } from '../../../../domain/transactions/transactionEffect';
@@ -9,12 +9,13 @@ import { ListItem, SOURCE_ICONS, StatusPill } from '../../common';
 interface TransactionItemProps {
   transaction: OperatorTransaction;
   isSelected: boolean;
-  onPress(): void;
+  onOpen(transaction: OperatorTransaction): void;
 }
 
-export function TransactionItem({
+function TransactionRow({
   transaction,
-  ...itemProps
+  isSelected,
+  onOpen,
 }: TransactionItemProps): ReactElement {
   const { t } = useTranslation();
   const { formatSignedAmount, formatTime } = useFormatters();
@@ -27,24 +28,32 @@ export function TransactionItem({
     agentId,
     agentName,
   } = transaction;
+  const timeAndReference = joinParts(
+    formatTime(transaction.at),
+    transaction.reference
+  );
   return (
     <ListItem
       testID="transaction"
-      {...itemProps}
+      isSelected={isSelected}
+      onPress={() => onOpen(transaction)}
       {...SOURCE_ICONS[direction]}
       title={
         transfer
           ? t(`transactions.transfers.${direction}`)
           : counterpart || t(`sources.${direction}`)
       }
-      subtitle={joinParts(
-        formatTime(transaction.at),
-        transaction.reference,
-        agentId !== actor.userId && agentName
-      )}
+      subtitle={
+        agentId === actor.userId
+          ? timeAndReference
+          : `${agentName}\n${timeAndReference}`
+      }
       value={formatSignedAmount(getStockChange(transaction))}
       badge={<StatusPill status={transaction.status} />}
       alert={anomalyReason && t(`transactions.anomalies.${anomalyReason}`)}
     />
   );
 }
+
+// Memoised, because the list renders again for each page that it loads.
+export const TransactionItem = memo(TransactionRow);

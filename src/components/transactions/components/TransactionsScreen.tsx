@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getDay } from '../../../../domain/calendar';
 import type { OperatorTransaction } from '../../../../domain/records';
 import { useDetailSelection, useFormatters, useSession } from '../../../hooks';
+import type { TabScreenProps } from '../../../types/navigation';
 import {
   RecordList,
   Screen,
@@ -17,12 +18,17 @@ import { TransactionDetail } from './TransactionDetail';
 import { TransactionFilterBar } from './TransactionFilterBar';
 import { TransactionItem } from './TransactionItem';
 
-export function TransactionsScreen(): ReactElement {
+export function TransactionsScreen({
+  route,
+}: TabScreenProps<'Transactions'>): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
   const { workspace, scopeName } = useSession();
-  const transactionList = useTransactionList();
-  const { selectedId, openDetail } = useDetailSelection('transactions');
+  const transactionList = useTransactionList(route.params);
+  const { selectedId, openDetail } = useDetailSelection(
+    'transactions',
+    transactionList.list
+  );
   const isFiltered = Object.values(transactionList.filters).some(Boolean);
 
   function renderTransaction(
@@ -38,7 +44,7 @@ export function TransactionsScreen(): ReactElement {
         <TransactionItem
           transaction={transaction}
           isSelected={transaction.id === selectedId}
-          onPress={() => openDetail(transaction)}
+          onOpen={openDetail}
         />
       </Stack>
     );

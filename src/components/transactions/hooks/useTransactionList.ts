@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getTimeRange, type Period } from '../../../../domain/calendar';
 import { buildAffiliationHistoryQuery } from '../../../../domain/queries/reports';
 import {
@@ -18,6 +18,7 @@ import {
   type ListState,
   type SearchText,
 } from '../../../hooks';
+import type { TabRoutes } from '../../../types/navigation';
 
 export interface ChipFilters extends Omit<
   TransactionFilters,
@@ -43,10 +44,24 @@ const NO_FILTERS: ChipFilters = {
   agentId: null,
 };
 
-export function useTransactionList(): TransactionList {
+/** `requestedFilters` replaces the filters each time that another screen passes it. */
+export function useTransactionList(
+  requestedFilters: TabRoutes['Transactions']
+): TransactionList {
   const { actor, workspace } = useSession();
   const search = useSearchText();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState<ChipFilters>({
+    ...NO_FILTERS,
+    ...requestedFilters,
+  });
+  const setSearchText = search.field.onChange;
+  useEffect(() => {
+    if (requestedFilters !== undefined) {
+      setFilters({ ...NO_FILTERS, ...requestedFilters });
+      setSearchText('');
+    }
+  }, [requestedFilters, setSearchText]);
+
   const list = usePagedRecords(
     buildTransactionPageQuery(actor, {
       ...filters,

@@ -10,13 +10,14 @@ import {
   Dialog,
   ListItem,
   RecordList,
+  Screen,
   SectionTitle,
   Stack,
 } from '../../common';
 import { CheckInCard } from './CheckInCard';
 import { PositionView } from './PositionView';
 
-export function CheckInList(): ReactElement {
+export function CheckInSection(): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeInstant } = useFormatters();
   const { actor } = useSession();
@@ -37,7 +38,7 @@ export function CheckInList(): ReactElement {
     </Stack>
   );
   return (
-    <>
+    <Screen hasOwnScroll>
       <RecordList
         list={list}
         empty={{ icon: 'map-marker-outline', title: t('field.noCheckIns') }}
@@ -66,6 +67,6 @@ export function CheckInList(): ReactElement {
           <PositionView position={selected} />
         </Dialog>
       )}
-    </>
+    </Screen>
   );
 }

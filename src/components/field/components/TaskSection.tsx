@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { buildTaskPageQuery } from '../../../../domain/queries/field';
 import type { Task } from '../../../../domain/records';
+import { isSupervisor } from '../../../../domain/scope';
 import {
   useFormatters,
   useIsOnline,
@@ -18,12 +19,15 @@ import {
   Chip,
   ChipRow,
   ChoiceRow,
+  DialogButton,
   ErrorNotice,
   Pill,
   RecordList,
   Row,
+  Screen,
   Stack,
 } from '../../common';
+import { TaskDialog } from './TaskDialog';
 
 interface TaskItemProps {
   task: Task;
@@ -62,7 +66,7 @@ function TaskItem({ task, isBusy, onToggle }: TaskItemProps): ReactElement {
   );
 }
 
-export function TaskList(): ReactElement {
+export function TaskSection(): ReactElement {
   const { t } = useTranslation();
   const { backend } = useServices();
   const { actor } = useSession();
@@ -96,21 +100,30 @@ export function TaskList(): ReactElement {
       <ErrorNotice error={toggle.error} />
     </Stack>
   );
-  return (
-    <RecordList
-      list={list}
-      empty={{
-        icon: 'format-list-checks',
-        title: t(showsDone ? 'field.noDoneTasks' : 'field.noTasks'),
-      }}
-      header={header}
-      renderRecord={(task) => (
-        <TaskItem
-          task={task}
-          isBusy={toggle.isPending}
-          onToggle={() => toggle.mutate(task)}
-        />
-      )}
+  const footer = isSupervisor(actor) && (
+    <DialogButton
+      icon="plus"
+      label={t('field.createTask')}
+      renderDialog={(closeDialog) => <TaskDialog onDismiss={closeDialog} />}
     />
+  );
+  return (
+    <Screen hasOwnScroll footer={footer}>
+      <RecordList
+        list={list}
+        empty={{
+          icon: 'format-list-checks',
+          title: t(showsDone ? 'field.noDoneTasks' : 'field.noTasks'),
+        }}
+        header={header}
+        renderRecord={(task) => (
+          <TaskItem
+            task={task}
+            isBusy={toggle.isPending}
+            onToggle={() => toggle.mutate(task)}
+          />
+        )}
+      />
+    </Screen>
   );
 }

@@ -12,12 +12,13 @@ import {
   useToday,
 } from '../../../hooks';
 import {
+  ACTIVE_MEMBER_SOURCE,
   AppText,
   Card,
-  MEMBER_SOURCE,
   RecordField,
   RecordList,
   Row,
+  Screen,
   SectionTitle,
   Stack,
 } from '../../common';
@@ -61,7 +62,7 @@ function IndicatorCard({ id, value, target }: Indicator): ReactElement {
   );
 }
 
-export function IndicatorList(): ReactElement {
+export function IndicatorSection(): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const { actor } = useSession();
@@ -72,7 +73,7 @@ export function IndicatorList(): ReactElement {
       {isSupervisor(actor) && (
         <RecordField
           label={t('field.member')}
-          source={MEMBER_SOURCE}
+          source={ACTIVE_MEMBER_SOURCE}
           value={userId}
           onChange={setUserId}
         />
@@ -81,12 +82,14 @@ export function IndicatorList(): ReactElement {
     </Stack>
   );
   return (
-    <RecordList
-      list={useIndicators(userId)}
-      empty={{ icon: 'chart-bar', title: t('field.sections.indicators') }}
-      header={header}
-      renderRecord={(indicator) => <IndicatorCard {...indicator} />}
-    />
+    <Screen hasOwnScroll>
+      <RecordList
+        list={useIndicators(userId)}
+        empty={{ icon: 'chart-bar', title: t('field.sections.indicators') }}
+        header={header}
+        renderRecord={(indicator) => <IndicatorCard {...indicator} />}
+      />
+    </Screen>
   );
 }
 
