@@ -20,6 +20,7 @@ import {
   formatSignedAmount,
   type Amount,
 } from '../../domain/money';
+import { preventLineBreaks } from '../utils/text';
 import { useSession } from './contexts';
 import { useLanguage } from './useLanguage';
 
@@ -71,7 +72,9 @@ export function useFormatters(): Formatters {
       formatTime: (instant) => getTimeOfDay(instant, timezone),
       formatInstant: (instant) => formatInstant(instant, timezone, language),
       formatRelativeInstant: (instant) =>
-        `${formatRelativeDay(getDay(instant, timezone))}\u00a0${getTimeOfDay(instant, timezone)}`,
+        preventLineBreaks(
+          `${formatRelativeDay(getDay(instant, timezone))} ${getTimeOfDay(instant, timezone)}`
+        ),
     };
   }, [language, t, timezone]);
 }

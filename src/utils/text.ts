@@ -5,6 +5,10 @@ export function joinParts(
   return parts.filter(Boolean).join(' · ');
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function getInitials(name: string): string {
   const [first = '', ...rest] = name.trim().split(/\s+/);
   return [first, rest.at(-1) ?? '']

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, spacing, type Palette, type Tone } from '../../App.styles';
 import { useIsOnline, usePalette } from '../../hooks';
 import { AppIcon, type IconName } from './AppIcon';
@@ -57,9 +56,7 @@ export function Button({
         variant === 'link' && styles.link,
       ]}
     >
-      {isBusy && (
-        <ActivityIndicator aria-hidden size={18} color={palette[tone]} />
-      )}
+      {isBusy && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {icon && !isBusy && <AppIcon name={icon} tone={tone} />}
       <AppText isStrong isCentered tone={tone} style={styles.label}>
         {label}

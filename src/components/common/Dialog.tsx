@@ -76,7 +76,7 @@ export function Dialog({
             {children}
           </ScrollView>
           {footer ? (
-            <Stack gap="md" style={styles.content}>
+            <Stack gap="md" style={styles.footer}>
               {footer}
             </Stack>
           ) : null}
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: 440,
+    paddingBottom: spacing.sm,
     borderRadius: radius.card,
   },
   wide: { maxWidth: 680 },
@@ -105,6 +106,11 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
 });

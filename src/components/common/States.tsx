@@ -1,10 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../../App.styles';
-import { useErrorText } from '../../hooks';
+import { useErrorText, usePalette } from '../../hooks';
 import { IconDisc, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -12,9 +11,14 @@ import { Stack } from './Layout';
 
 export function LoadingState(): ReactElement {
   const { t } = useTranslation();
+  const palette = usePalette();
   return (
     <Stack style={styles.state}>
-      <ActivityIndicator aria-label={t('common.loading')} />
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={palette.accent}
+      />
     </Stack>
   );
 }

@@ -116,7 +116,9 @@ export function SignInLayout({
   );
   return (
     <View style={[styles.page, isWide && styles.widePage]}>
-      <Screen header={header} footer={footer}>
+      <Screen footer={footer}>
+        {/* It scrolls, to leave room for the fields above the keyboard. */}
+        {header}
         <AppText role="heading" variant="title">
           {title}
         </AppText>
@@ -140,7 +142,7 @@ export function SignInLayout({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   widePage: { width: 440, maxHeight: 620, margin: 'auto' },
-  header: { padding: spacing.lg },
+  header: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   navigation: { minHeight: MIN_TOUCH_SIZE },
   back: { marginLeft: -spacing.md },
   step: { flex: 1, height: 4, borderRadius: 2 },
