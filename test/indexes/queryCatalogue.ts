@@ -16,6 +16,7 @@ const RANGE_VALUE = { from: new Date(0), until: new Date(1) };
 const PRINCIPAL = ROLES.map((role) => ({ ...RECORD, role }));
 const ONE_RECORD = [RECORD];
 const VALUE = ['x'];
+const VALUE_LIST = [['x']];
 const OPTIONAL = [null, 'x'];
 const SEARCH = ['', 'x'];
 const RANGE = [RANGE_VALUE];
@@ -39,7 +40,7 @@ function listObjects(choicesByKey) {
 
 /** The values that each argument of each builder can take. */
 export const ARGUMENT_CHOICES = {
-  buildAccountHoldingsQuery: [VALUE, VALUE],
+  buildAccountHoldingsQuery: [VALUE, VALUE_LIST],
   buildActiveMembersQuery: [PRINCIPAL.slice(1), OPTIONAL, SEARCH],
   buildActiveMonthsQuery: [PRINCIPAL, VALUE],
   buildAffiliationHistoryQuery: [PRINCIPAL, VALUE],
@@ -49,7 +50,7 @@ export const ARGUMENT_CHOICES = {
   ],
   buildAffiliationRecordsQuery: [['monthTotals', 'sims'], VALUE],
   buildAffiliationSearchQuery: [PRINCIPAL.slice(1), VALUE],
-  buildAffiliationsByIdQuery: [PRINCIPAL, VALUE],
+  buildAffiliationsByIdQuery: [PRINCIPAL, VALUE_LIST],
   buildAffiliationTableQuery: [ONE_RECORD, OPTIONAL],
   buildAgentAffiliationsQuery: [PRINCIPAL, VALUE],
   buildAgentsQuery: [PRINCIPAL.slice(1), SEARCH],
@@ -63,7 +64,7 @@ export const ARGUMENT_CHOICES = {
   buildAuditTrailQuery: [PRINCIPAL, VALUE, VALUE],
   buildBranchNameQuery: [ONE_RECORD, VALUE],
   buildBranchPageQuery: [ONE_RECORD, SEARCH],
-  buildChangedAffiliationsQuery: [PRINCIPAL, VALUE, VALUE],
+  buildChangedAffiliationsQuery: [PRINCIPAL, VALUE_LIST, VALUE],
   buildCheckInPageQuery: [PRINCIPAL],
   buildCustomStatementsQuery: [PRINCIPAL, VALUE],
   buildDependantsQuery: [
@@ -99,7 +100,7 @@ export const ARGUMENT_CHOICES = {
   buildMovementLinesQuery: [ONE_RECORD],
   buildMovementPageQuery: [PRINCIPAL, ['pending', 'flagged']],
   buildMovementRequestQuery: [PRINCIPAL, VALUE],
-  buildMovementsByReferenceQuery: [VALUE, VALUE],
+  buildMovementsByReferenceQuery: [VALUE, VALUE_LIST],
   buildNetworkAffiliationsQuery: [VALUE],
   buildNonTransactionLinesQuery: [VALUE, RANGE],
   buildOpenAffiliationsQuery: [PRINCIPAL.slice(1)],
@@ -127,11 +128,11 @@ export const ARGUMENT_CHOICES = {
       reference: SEARCH,
     }),
   ],
-  buildTransfersByReferenceQuery: [VALUE, VALUE],
+  buildTransfersByReferenceQuery: [VALUE, VALUE_LIST],
   buildTransfersQuery: [VALUE, RANGE],
   buildUnpairedMovementsQuery: [PRINCIPAL.slice(1), ONE_RECORD],
   buildUpdatedAffiliationsQuery: [VALUE, VALUE],
-  buildValidatedByTypeQuery: [VALUE, VALUE],
+  buildValidatedByTypeQuery: [VALUE, VALUE_LIST],
   buildValidatedTransactionsQuery: [VALUE, RANGE],
   buildVerificationQuery: [ONE_RECORD],
   buildWorkspacesQuery: [],

@@ -21,7 +21,8 @@ export const QUERY_BUILDERS = Object.fromEntries(
 );
 
 /** An index must have the `prefix` fields in any order, then exactly the `suffix`. */
-function getShape({ collection, filters, orderBy }, summedFields = []) {
+export function getShape({ spec, summedFields = [] }) {
+  const { collection, filters, orderBy } = spec;
   const rangeFilter = filters.find(
     ([, operator]) => !(operator in EQUALITY_MODES)
   );
@@ -46,10 +47,16 @@ function getShape({ collection, filters, orderBy }, summedFields = []) {
   };
 }
 
-export function listQueryShapes() {
-  return Object.entries(ARGUMENT_CHOICES).flatMap(([name, choices]) =>
-    listCombinations(choices).map((values) =>
-      getShape(QUERY_BUILDERS[name](...values), SUMMED_FIELDS[name])
-    )
+export function listQueries() {
+  return Object.entries(ARGUMENT_CHOICES).flatMap(([builderName, choices]) =>
+    listCombinations(choices).map((values) => ({
+      builderName,
+      spec: QUERY_BUILDERS[builderName](...values),
+      summedFields: SUMMED_FIELDS[builderName],
+    }))
   );
+}
+
+export function listQueryShapes() {
+  return listQueries().map(getShape);
 }
