@@ -8,7 +8,7 @@ export default defineConfig({
   testDir: 'test/acceptance',
   outputDir: `build/test-results/${projectId}`,
   fullyParallel: true,
-  workers: 3,
+  workers: 2,
   retries: 0,
   timeout: 150_000,
   expect: { timeout: 25_000 },

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import { createEmulatorContext } from '../../dev/stack/emulatorContext';
 import { listTextsByPosition, openSession } from '../support/browser';
@@ -24,11 +25,25 @@ export const test = base.extend({
   network: async ({ serverContext, networkOptions }, provide) =>
     provide(await createServedNetwork(serverContext, networkOptions)),
 
-  /** Fails the test on any uncaught error in any of its pages. */
-  context: async ({ context }, provide) => {
+  /** Fails the test on any uncaught error, and attaches the pages' logs to a failure. */
+  context: async ({ context }, provide, testInfo) => {
     const errors = [];
     context.on('weberror', (webError) => errors.push(webError.error().message));
     await provide(context);
+    if (testInfo.status !== 'passed') {
+      const messages = await Promise.all(
+        context.pages().map((page) => page.consoleMessages())
+      );
+      const path = testInfo.outputPath('console.log');
+      await writeFile(
+        path,
+        messages
+          .flat()
+          .map((message) => message.text())
+          .join('\n')
+      );
+      await testInfo.attach('console', { path });
+    }
     expect(errors).toEqual([]);
   },
 

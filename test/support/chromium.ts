@@ -1,6 +1,12 @@
 import which from 'which';
 
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it has no browser window to build for each test.
+const PROGRAM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const DISABLED_FEATURES = [
   // These load two hidden pages in every context, for about 1.5 s of CPU time.

@@ -33,7 +33,9 @@ async function openMovement(page, network) {
 async function openAnomaly(page, network, rows) {
   await network.importRows(rows);
   await openTab(page, 'Transactions');
-  await getText(page, 'Anomaly').first().click();
+  await getText(page, /^Anomaly$/)
+    .first()
+    .click();
 }
 
 function openSupply(page, network) {
