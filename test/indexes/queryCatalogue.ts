@@ -10,6 +10,8 @@ const RECORD = {
   posId: 'x',
   userId: 'x',
   simId: 'x',
+  affiliationId: 'x',
+  amount: 'x',
 };
 const RANGE_VALUE = { from: new Date(0), until: new Date(1) };
 
@@ -20,6 +22,7 @@ const VALUE_LIST = [['x']];
 const OPTIONAL = [null, 'x'];
 const SEARCH = ['', 'x'];
 const RANGE = [RANGE_VALUE];
+const LINE_SELECTION = { affiliation: ONE_RECORD, month: VALUE, figure: VALUE };
 
 export function listCombinations(choices) {
   return choices.reduce(
@@ -86,11 +89,16 @@ export const ARGUMENT_CHOICES = {
   buildKpisQuery: [PRINCIPAL, VALUE, VALUE],
   buildLaterStockLinesQuery: [VALUE, VALUE],
   buildLatestChangeQuery: [PRINCIPAL, VALUE],
-  buildLineGroupQuery: [VALUE, [{}, { simId: 'x' }, { month: 'x', kind: 'x' }]],
-  buildLinePageQuery: [
-    listObjects({ affiliation: ONE_RECORD, kind: OPTIONAL }),
+  buildLineGroupQuery: [
+    VALUE,
+    [
+      { figure: 'x' },
+      { figure: 'x', simId: 'x' },
+      { figure: 'x', month: 'x', kind: 'x' },
+    ],
   ],
-  buildLinesQuery: [listObjects({ affiliation: ONE_RECORD, kind: VALUE })],
+  buildLinePageQuery: [listObjects({ ...LINE_SELECTION, kind: OPTIONAL })],
+  buildLinesQuery: [listObjects({ ...LINE_SELECTION, kind: VALUE })],
   buildLiveSessionsQuery: [VALUE, VALUE],
   buildLowStockQuery: [PRINCIPAL],
   buildMemberPageQuery: [
