@@ -16,7 +16,7 @@ import {
   type QuerySpec,
 } from './querySpec';
 
-export const TRANSACTION_PAGE_SIZE = 50;
+const TRANSACTION_PAGE_SIZE = 50;
 const SMALL_PAGE_SIZE = 20;
 
 type TransactionFilter = QuerySpec<'transactions'>['filters'][number];

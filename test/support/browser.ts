@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getTestStack } from './testStack';
 
-export async function readLatestCode({ address }) {
+async function readLatestCode({ address }) {
   const messages = await (await fetch(getTestStack().inboxUrl)).json();
   return messages.find(({ to }) => to.endsWith(address)).text.match(/\d{6}/)[0];
 }

@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/queries/affiliations';
 import type { Affiliation } from '../../../../domain/records';
 import {
+  useInvalidation,
   usePagedRecords,
   useSearchText,
   useSession,
@@ -27,6 +28,7 @@ export interface Home {
 
 export function useHome(): Home {
   const { actor } = useSession();
+  const invalidateCollections = useInvalidation();
   const [order, setOrder] = useState<AffiliationOrder>('largestDebt');
   const { field: search, searchText } = useSearchText();
   const pages = usePagedRecords(buildAffiliationPageQuery(actor, order), {
@@ -47,7 +49,11 @@ export function useHome(): Home {
         ? list.updatedAtMs
         : Math.max(list.updatedAtMs, checkedAtMs),
       refresh: () =>
-        Promise.all([list.refresh(), totals.isEnabled && totals.refetch()]),
+        Promise.all([
+          list.refresh(),
+          totals.isEnabled && totals.refetch(),
+          invalidateCollections(['transactions']),
+        ]),
     },
     totals,
     order: { value: order, onChange: setOrder },
