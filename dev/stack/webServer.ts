@@ -1,5 +1,5 @@
-import path from 'node:path';
 import getPort from 'get-port';
+import path from 'node:path';
 import type { InlineConfig, Plugin } from 'vite';
 import {
   createBrowserConfig,
@@ -26,6 +26,8 @@ function createWebConfig(
     root: WEB_ROOT,
     appType: 'mpa',
     define: { __STACK_ADDRESSES__: JSON.stringify(pickAddresses(stack)) },
+    // Vite does not scan workers, and reloads the page when it meets a new dependency.
+    optimizeDeps: { entries: [...PAGES, '../../console/**/*.worker.ts'] },
     server: {
       host: HOST,
       strictPort: true,
