@@ -11,6 +11,7 @@ import {
   submitSignIn,
   submitWorkspace,
   test,
+  waitUntilLoaded,
 } from './fixtures';
 
 function readStorage(page) {
@@ -114,6 +115,24 @@ test('signing out ends the session on the server', async ({
   expect(await network.listRecords('sessions', { revoked: true })).toHaveLength(
     1
   );
+});
+
+test('signing out is not reported as an ended session', async ({
+  network,
+  openApp,
+}) => {
+  const page = await openApp(network.agent);
+  await getButton(page, 'Profile').click();
+  await getText(page, 'Agence de Madina').waitFor();
+  // Delays the session check that the revocation triggers until after the sign-out.
+  const sessionCheck = new Promise((resolve) =>
+    page.route(/documents:batchGet/, resolve)
+  );
+  await getButton(page, 'Sign out').click();
+  await getField(page, 'Workspace code').waitFor();
+  await (await sessionCheck).fulfill({ status: 403, json: {} });
+  await waitUntilLoaded(page);
+  await expect(getText(page, 'Your session has ended')).toHaveCount(0);
 });
 
 test.describe('on a phone in another language', () => {

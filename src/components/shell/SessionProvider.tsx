@@ -4,6 +4,7 @@ import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -34,12 +35,23 @@ export function SessionProvider({
   const isOnline = useIsOnline();
   const [cache] = useState(() => createQueryCache(storage, session.sessionId));
 
+  const isEndingRef = useRef(false);
+
   const endSession = useCallback(
-    (cause: SessionEndCause) => {
+    async (cause: SessionEndCause) => {
+      // The monitor also reports the revocation that a sign-out causes.
+      if (isEndingRef.current) {
+        return;
+      }
+      isEndingRef.current = true;
+      if (cause === 'signedOut') {
+        // The device forgets its tokens even if the server cannot be told.
+        await Promise.allSettled([backend.callOperation('signOut', {})]);
+      }
       cache.close();
-      return onEnd(cause);
+      await onEnd(cause);
     },
-    [cache, onEnd]
+    [backend, cache, onEnd]
   );
   useSessionMonitor(session, () => endSession('ended'));
 
@@ -65,13 +77,9 @@ export function SessionProvider({
   const sessionState = useMemo(
     (): SessionState => ({
       ...session,
-      signOut: async () => {
-        // The device forgets its tokens even if the server cannot be told.
-        await Promise.allSettled([backend.callOperation('signOut', {})]);
-        await endSession('signedOut');
-      },
+      signOut: () => endSession('signedOut'),
     }),
-    [backend, endSession, session]
+    [endSession, session]
   );
 
   return (
