@@ -7,7 +7,7 @@ import {
 } from '../../../src/hooks';
 import { joinParts } from '../../../src/utils/text';
 import { useConsoleText } from '../../hooks';
-import { PageLink, RecordTable, type Column } from '../common';
+import { AMOUNT_COLUMN, PageLink, RecordTable, type Column } from '../common';
 import { ClosurePill } from './ClosurePill';
 
 interface AffiliationTableProps {
@@ -45,8 +45,7 @@ export function AffiliationTable({
     },
     ...FIGURES.map((figure): Column<Affiliation> => ({
       title: t(`figures.${figure}`),
-      weight: 1.4,
-      isRightAligned: true,
+      ...AMOUNT_COLUMN,
       renderCell: (affiliation) => formatAmount(affiliation[figure]),
     })),
   ];

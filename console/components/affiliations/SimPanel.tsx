@@ -9,7 +9,7 @@ import {
 } from '../../../src/components/common';
 import { useFormatters } from '../../../src/hooks';
 import { useAdministration, useConsoleText } from '../../hooks';
-import { Panel, Table, type Column } from '../common';
+import { AMOUNT_COLUMN, Panel, Table, type Column } from '../common';
 import { AddSimDialog } from './AddSimDialog';
 import { ClosurePill } from './ClosurePill';
 import { MoveSimDialog, type SimProps } from './MoveSimDialog';
@@ -66,8 +66,7 @@ export function SimPanel({
     },
     {
       title: t('figures.uvStock'),
-      weight: 1.4,
-      isRightAligned: true,
+      ...AMOUNT_COLUMN,
       renderCell: ({ uvStock }) => formatAmount(uvStock),
     },
     {

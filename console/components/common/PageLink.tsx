@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../../src/App.styles';
 import { AppText } from '../../../src/components/common';
 import { usePageLink } from '../../hooks';
 import type { PageName } from '../../types/navigation';
@@ -25,5 +26,5 @@ export function PageLink({ page, id, label }: PageLinkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { maxWidth: '100%' },
+  link: { maxWidth: '100%', paddingVertical: spacing.xs },
 });

@@ -58,7 +58,11 @@ export function Columns({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE + 2, alignContent: 'center' },
+  header: {
+    minHeight: MIN_TOUCH_SIZE + 2,
+    alignContent: 'center',
+    rowGap: spacing.sm,
+  },
   title: { flexGrow: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { flexGrow: 1, flexShrink: 1 },

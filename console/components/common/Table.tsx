@@ -4,7 +4,10 @@ import { spacing } from '../../../src/App.styles';
 import { AppText, Card, Row } from '../../../src/components/common';
 import { usePalette } from '../../../src/hooks';
 
-const MIN_WIDTH_PER_WEIGHT = 96;
+const MIN_WIDTH_PER_WEIGHT = 84;
+
+/** Keeps a signed 12-digit amount on one line. */
+export const AMOUNT_COLUMN = { weight: 1.4, isRightAligned: true };
 
 export interface Column<T> {
   title: string;
@@ -66,8 +69,9 @@ export function Table<T extends { id: string }>({
 }: TableProps<T>): ReactElement {
   const divider = { borderColor: usePalette().divider };
   const minWidth = columns.reduce(
-    (width, { weight = 1 }) => width + weight * MIN_WIDTH_PER_WEIGHT,
-    0
+    (width, { weight = 1 }) =>
+      width + weight * MIN_WIDTH_PER_WEIGHT + spacing.lg,
+    spacing.lg
   );
   return (
     <Card style={styles.frame}>

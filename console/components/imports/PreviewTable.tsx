@@ -5,7 +5,7 @@ import type { PreviewGroup } from '../../../domain/transactions/importPreview';
 import { Hint } from '../../../src/components/common';
 import { useFormatters, useLanguage } from '../../../src/hooks';
 import { useConsoleText } from '../../hooks';
-import { LocalTable, type Column } from '../common';
+import { AMOUNT_COLUMN, LocalTable, type Column } from '../common';
 
 export function PreviewTable({
   groups,
@@ -41,18 +41,17 @@ export function PreviewTable({
     },
     {
       title: t('console:imports.sent'),
-      isRightAligned: true,
+      ...AMOUNT_COLUMN,
       renderCell: ({ send }) => formatAmount(send),
     },
     {
       title: t('console:imports.received'),
-      isRightAligned: true,
+      ...AMOUNT_COLUMN,
       renderCell: ({ receive }) => formatAmount(receive),
     },
     {
       title: t('transactions.operatorCommission'),
-      weight: 1.4,
-      isRightAligned: true,
+      ...AMOUNT_COLUMN,
       renderCell: (group) =>
         formatDecimalAmount(
           formatHundredths(group.commissionHundredths),

@@ -19,7 +19,7 @@ import { useFormatters, useToday } from '../../../src/hooks';
 import { joinParts } from '../../../src/utils/text';
 import { useConsoleText } from '../../hooks';
 import { downloadSpreadsheet } from '../../services/downloadSpreadsheet';
-import { LocalTable, Page, Panel, type Column } from '../common';
+import { AMOUNT_COLUMN, LocalTable, Page, Panel, type Column } from '../common';
 import { buildMonthEndSheets } from './buildMonthEndSheets';
 import {
   listAlertColumns,
@@ -42,7 +42,7 @@ function SectionTable({
   const { formatAmount } = useFormatters();
   const nameColumn: Column<ReportLine> = {
     title: nameTitles[0] ?? '',
-    weight: 2,
+    weight: 1.6,
     renderCell: ({ names: [name, ...details] }) => (
       <Stack style={styles.names}>
         <AppText variant="label" isStrong>
@@ -61,7 +61,8 @@ function SectionTable({
     ...listAlertColumns(t),
   ].map((column): Column<ReportLine> => ({
     title: column.title,
-    isRightAligned: true,
+    ...AMOUNT_COLUMN,
+    ...(column.isCount && { weight: 0.8 }),
     renderCell: (line) => formatAmount(column.sumLine(line)),
   }));
   return (

@@ -20,6 +20,7 @@ export interface ReportSection {
 
 export interface AmountColumn {
   title: string;
+  isCount?: boolean;
   sumLine(line: ReportLine): bigint;
 }
 
@@ -50,9 +51,12 @@ export function listFigureColumns(
 
 export function listAlertColumns(t: ConsoleText): AmountColumn[] {
   return [
-    buildAmountColumn(t('console:monthEnd.anomalies'), (row) =>
-      String(row.anomalyCount)
-    ),
+    {
+      ...buildAmountColumn(t('console:monthEnd.anomalies'), (row) =>
+        String(row.anomalyCount)
+      ),
+      isCount: true,
+    },
     buildAmountColumn(t('console:monthEnd.gap'), (row) => row.operatorGap),
   ];
 }

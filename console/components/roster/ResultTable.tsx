@@ -5,7 +5,7 @@ import { Pill } from '../../../src/components/common';
 import { useFormatters } from '../../../src/hooks';
 import { joinParts } from '../../../src/utils/text';
 import { useConsoleText } from '../../hooks';
-import { LocalTable, type Column } from '../common';
+import { AMOUNT_COLUMN, LocalTable, type Column } from '../common';
 import type { RosterResult } from './rosterResults';
 
 const STATUS_TONES = {
@@ -55,8 +55,7 @@ export function ResultTable({
     },
     ...FIGURES.map((figure): Column<RosterResult> => ({
       title: t(`figures.${figure}`),
-      weight: 1.1,
-      isRightAligned: true,
+      ...AMOUNT_COLUMN,
       renderCell: ({ member }) => formatAmount(sumBalances([member])[figure]),
     })),
   ];

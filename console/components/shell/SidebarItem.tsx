@@ -34,6 +34,7 @@ export function SidebarItem({
       aria-current={isSelected ? 'page' : undefined}
       style={[
         styles.item,
+        hasLabel && styles.denseItem,
         isSelected && { backgroundColor: getTint(palette.accent) },
       ]}
     >
@@ -56,4 +57,6 @@ export function SidebarItem({
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: 14, borderRadius: radius.control },
+  // The whole menu then fits a laptop's screen.
+  denseItem: { minHeight: 36 },
 });
