@@ -62,7 +62,7 @@ export interface SimNumber {
   endsAt: Date | null;
 }
 
-export interface PendingMovementSummary {
+export interface MovementSummary {
   id: string;
   type: MovementType;
   amount: Amount;
@@ -87,7 +87,9 @@ export interface Affiliation extends PosScope, Record<Figure, Amount> {
   lowStockThreshold: Amount | null;
   hasLowStock: boolean;
   pendingCount: number;
-  latestPending: PendingMovementSummary | null;
+  latestPending: MovementSummary | null;
+  /** Cleared by the next movement. */
+  latestRejected?: (MovementSummary & { at: Date }) | null;
   /** Equals `openedAt` until the first payment. */
   lastPaymentAt: Date;
   lastTransactionAt: Date | null;

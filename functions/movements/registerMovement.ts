@@ -76,6 +76,7 @@ function claimRequest(
   ledger.updateAffiliation({
     pendingCount: ledger.affiliation.pendingCount + 1,
     latestPending: { id, type, amount },
+    latestRejected: null,
   });
   writeAuditEntry(context, ledger.transaction, {
     actor: {

@@ -1,3 +1,4 @@
+import { rejectMovement } from '../../functions/movements/rejectMovement';
 import { readPdfRows } from '../support/pdf';
 import {
   confirmDialog,
@@ -56,6 +57,21 @@ test('Reject requires a reason', async ({ network, openApp }) => {
   await getButton(page, 'Reject').click();
   await getButton(getDialog(page), 'Reject').click();
   await expect(getDialog(page).getByRole('alert')).toHaveText('Give a reason.');
+});
+
+test('a rejection shows on the agent’s Home until their next movement', async ({
+  network,
+  openApp,
+}) => {
+  const { id: movementId } = await network.addMovement(TOP_UP);
+  await rejectMovement(network.context, network.manager, {
+    movementId,
+    reason: 'Wrong amount',
+  });
+  const page = await openApp(network.agent);
+  await expect(getText(page, 'Rejected: Top-up of 500,000')).toBeVisible();
+  await network.addMovement(TOP_UP);
+  await expect(getText(page, 'Rejected: Top-up')).toHaveCount(0);
 });
 
 test('the slower of two managers is told who decided what', async ({

@@ -68,7 +68,7 @@ export function Table<T extends { id: string }>({
   footer,
 }: TableProps<T>): ReactElement {
   const divider = { borderColor: usePalette().divider };
-  const minWidth = columns.reduce(
+  const minWidth = columns.reduce<number>(
     (width, { weight = 1 }) =>
       width + weight * MIN_WIDTH_PER_WEIGHT + spacing.lg,
     spacing.lg

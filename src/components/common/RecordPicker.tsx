@@ -73,7 +73,10 @@ export function RecordPicker<Name extends CollectionName>({
       {records.length === 0 && (
         <ListPlaceholder
           list={list}
-          empty={{ icon: 'magnify', title: t('common.noMatch') }}
+          empty={{
+            icon: 'magnify',
+            title: t(searchText === '' ? 'common.noChoices' : 'common.noMatch'),
+          }}
         />
       )}
       <LoadMoreButton list={list} />

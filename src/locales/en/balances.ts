@@ -21,6 +21,7 @@ export const balancesTexts = {
       lowestStock: 'Lowest stock',
     },
     pendingMovement: '{{type}} of {{amount}} awaits validation',
+    rejectedMovement: 'Rejected: {{type}} of {{amount}}',
     pendingCount_one: '{{count}} movement awaits validation',
     pendingCount_other: '{{count}} movements await validation',
     noPaymentSince_one: 'No payment for {{count}} day',

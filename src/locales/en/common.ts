@@ -26,6 +26,7 @@ export const commonTexts = {
     loadMore: 'Show more',
     month: 'Month',
     network: 'Network',
+    noChoices: 'There is nothing to choose yet',
     noMatch: 'Nothing matches your search',
     offline: 'No connection. What you typed is kept.',
     pointOfSale: 'Point of sale',

@@ -21,6 +21,7 @@ export const balancesTexts = {
       lowestStock: 'Plus faible stock',
     },
     pendingMovement: '{{type}} de {{amount}} en attente de validation',
+    rejectedMovement: 'Mouvement rejeté : {{type}} de {{amount}}',
     pendingCount_one: '{{count}} mouvement en attente de validation',
     pendingCount_other: '{{count}} mouvements en attente de validation',
     noPaymentSince_one: 'Aucun versement depuis {{count}} jour',

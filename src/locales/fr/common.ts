@@ -26,6 +26,7 @@ export const commonTexts = {
     loadMore: 'Afficher la suite',
     month: 'Mois',
     network: 'Réseau',
+    noChoices: 'Il n’y a encore rien à choisir',
     noMatch: 'Aucun résultat pour cette recherche',
     offline: 'Pas de connexion. Votre saisie est conservée.',
     pointOfSale: 'Point de vente',

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween, getDay } from '../../../../domain/calendar';
+import { countDaysBetween, DAY_MS, getDay } from '../../../../domain/calendar';
 import {
   listLowStockSims,
   listOpenSims,
 } from '../../../../domain/ledger/balances';
-import type { Affiliation } from '../../../../domain/records';
+import type { Affiliation, MovementSummary } from '../../../../domain/records';
 import { useFormatters, useToday } from '../../../hooks';
 import { Hint } from '../../common';
 
 const LATE_PAYMENT_DAY_COUNT = 3;
+const REJECTION_HINT_DURATION_MS = 3 * DAY_MS;
 
 interface AffiliationHintsProps {
   affiliation: Affiliation;
@@ -21,7 +22,13 @@ export function AffiliationHints({
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { today } = useToday();
-  const { pendingCount, latestPending, lastPaymentAt, timezone } = affiliation;
+  const {
+    pendingCount,
+    latestPending,
+    latestRejected,
+    lastPaymentAt,
+    timezone,
+  } = affiliation;
   const unpaidDayCount = countDaysBetween(
     getDay(lastPaymentAt, timezone),
     today
@@ -29,18 +36,31 @@ export function AffiliationHints({
   const isLate =
     unpaidDayCount >= LATE_PAYMENT_DAY_COUNT &&
     BigInt(affiliation.cashDebt) > 0n;
+  const describeMovement = ({ type, amount }: MovementSummary) => ({
+    type: t(`sources.${type}`),
+    amount: formatAmount(amount),
+  });
   const pendingText =
     pendingCount === 1 && latestPending !== null
-      ? t('balances.pendingMovement', {
-          type: t(`sources.${latestPending.type}`),
-          amount: formatAmount(latestPending.amount),
-        })
+      ? t('balances.pendingMovement', describeMovement(latestPending))
       : t('balances.pendingCount', { count: pendingCount });
   return (
     <>
       {pendingCount > 0 && (
         <Hint tone="warning" icon="clock-outline" text={pendingText} />
       )}
+      {latestRejected &&
+        Date.now() - latestRejected.at.getTime() <
+          REJECTION_HINT_DURATION_MS && (
+          <Hint
+            tone="danger"
+            icon="close-circle-outline"
+            text={t(
+              'balances.rejectedMovement',
+              describeMovement(latestRejected)
+            )}
+          />
+        )}
       {isLate && (
         <Hint
           tone="warning"

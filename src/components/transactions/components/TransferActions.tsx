@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OperatorTransaction } from '../../../../domain/records';
 import { useFormatters, useOperation, useRequestId } from '../../../hooks';
+import { preventLineBreaks } from '../../../utils/text';
 import { ConfirmButton, DialogButton, ReasonDialog } from '../../common';
 import { SETTLEMENT_COLLECTIONS } from '../utils/settlementCollections';
 import { LinkDialog } from './LinkDialog';
@@ -35,7 +36,7 @@ export function TransferActions({
         description={t('transactions.recordHint', {
           amount,
           name: transaction.agentName,
-          sim: transaction.msisdnMasked,
+          sim: preventLineBreaks(transaction.msisdnMasked),
         })}
         onConfirm={() =>
           recordMovement.mutateAsync({ transactionId, requestId })
