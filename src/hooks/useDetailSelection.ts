@@ -27,7 +27,8 @@ export function useDetailSelection<Name extends keyof typeof DETAIL_ROUTES>(
   const navigation = useStackNavigation();
   const queryClient = useQueryClient();
   const isSplitView = useIsWideWindow();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [tappedId, setTappedId] = useState<string | null>(null);
+  const [defaultId, setDefaultId] = useState<string | null>(null);
   const route: (typeof DETAIL_ROUTES)[keyof typeof DETAIL_ROUTES] =
     DETAIL_ROUTES[collection];
 
@@ -36,7 +37,7 @@ export function useDetailSelection<Name extends keyof typeof DETAIL_ROUTES>(
       // The detail starts from the list's copy, so it opens without a read.
       queryClient.setQueryData(getRecordKey(collection, record.id), record);
       if (isSplitView) {
-        setSelectedId(record.id);
+        setTappedId(record.id);
       } else {
         navigation.navigate(route, { id: record.id });
       }
@@ -44,12 +45,15 @@ export function useDetailSelection<Name extends keyof typeof DETAIL_ROUTES>(
     [collection, isSplitView, navigation, queryClient, route]
   );
 
-  const firstRecord = records?.[0];
+  // A new first record does not replace the default, whose detail may be in use.
   useEffect(() => {
-    if (isSplitView && selectedId === null && firstRecord !== undefined) {
-      openDetail(firstRecord);
+    if (isSplitView && !records?.some(({ id }) => id === defaultId)) {
+      setDefaultId(records?.[0]?.id ?? null);
     }
-  }, [firstRecord, isSplitView, openDetail, selectedId]);
+  }, [defaultId, isSplitView, records]);
 
-  return { selectedId: isSplitView ? selectedId : null, openDetail };
+  return {
+    selectedId: isSplitView ? (tappedId ?? defaultId) : null,
+    openDetail,
+  };
 }

@@ -88,6 +88,15 @@ test.describe('an agent’s list', () => {
     }
   });
 
+  test('on a tablet, shows the first match of a new filter beside it', async () => {
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await getByTestId(page, 'transaction-amounts').waitFor();
+    await chooseOption(page, 'Status', 'Anomaly');
+    await expect(getByTestId(page, 'transaction-amounts')).toContainText(
+      'Anomaly'
+    );
+  });
+
   test('says when a period has no transactions', async () => {
     await chooseOption(page, 'Period', 'Today');
     await expect(getText(page, 'No transactions in this period')).toBeVisible();
